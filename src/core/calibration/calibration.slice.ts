@@ -1,0 +1,3 @@
+import {createSlice} from '@reduxjs/toolkit';
+
+export const calibrationSlice = createSlice({name: 'calibration', initialState: {}, reducers: {}});

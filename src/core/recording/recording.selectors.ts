@@ -1,0 +1,18 @@
+import type {RootState} from '../rootReducer';
+
+const MIN_DURATION_S = 60;
+const MIN_DISTANCE_M = 50;
+
+export function selectIsRunTooShort({recording}: RootState) {
+  const figures = recording.activeRun?.figures;
+  return !!figures && (figures.durationS < MIN_DURATION_S || figures.distanceM < MIN_DISTANCE_M);
+}
+
+export function selectIsReconnecting({recording, podStatus}: RootState) {
+  const pods = recording.activeRun?.pods ?? [];
+  return pods.some(pod => podStatus.statuses[pod.id]?.connection !== 'connected');
+}
+
+export function selectIsLocationLost({recording}: RootState) {
+  return recording.activeRun !== null && recording.gpsStatus === 'lost';
+}

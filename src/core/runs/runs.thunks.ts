@@ -1,0 +1,14 @@
+import type {AppThunk} from '../core';
+import {runEdited, type RunChanges} from './runs.slice';
+
+/** Rejects if the change could not be stored yet; the write is then retried. */
+export function editRun(id: string, changes: RunChanges): AppThunk<Promise<void>> {
+  return (dispatch, _getState, {services, saveState}) => {
+    dispatch(runEdited({id, changes, wallTimeMs: services.clock.getWallTimeMs()}));
+    return saveState();
+  };
+}
+
+export function deleteRun(id: string): AppThunk<Promise<void>> {
+  return editRun(id, {deleted: true});
+}

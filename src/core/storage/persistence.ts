@@ -1,0 +1,117 @@
+import type {Reducer} from '@reduxjs/toolkit';
+import {
+  createMigrate,
+  getStoredState,
+  persistReducer,
+  type MigrationManifest,
+  type PersistedState,
+} from 'redux-persist';
+import type {Services} from '../../services/services';
+import type {KeyValueStorage} from '../../services/storage/storage';
+import {createRowStorage} from './rowStorage';
+import {createStateWriter} from './stateWriter';
+
+const KEY_PREFIX = 'state/';
+const UNREADABLE_KEY_PREFIX = 'unreadable/';
+
+export interface SliceFormat {
+  version: number;
+  /** Keyed by the version that each migration produces. */
+  migrations?: MigrationManifest;
+  /** Delays automatic writes of a slice that is large and changes often. */
+  throttleMs?: number;
+}
+
+interface PersistenceOptions {
+  services: Services;
+  storage: KeyValueStorage;
+  onWriteSuccess(): void;
+  onWriteFailure(error: unknown): void;
+}
+
+/**
+ * Connects redux-persist to storage. Left alone, redux-persist answers a slow or failed read with
+ * initial state and then overwrites what was stored. So slices are read here first, and
+ * redux-persist is started only after all of them were readable.
+ */
+export function createPersistence(options: PersistenceOptions) {
+  const {services, storage} = options;
+  const {readValue, writeValue} = createRowStorage(storage);
+  const {setValue, flushValues} = createStateWriter({
+    clock: services.clock,
+    writeValue,
+    onSuccess: options.onWriteSuccess,
+    onFailure: options.onWriteFailure,
+  });
+  const baseConfig = {
+    keyPrefix: KEY_PREFIX,
+    storage: {
+      getItem: readValue,
+      setItem: async (key: string, value: string) => setValue(key, value),
+      removeItem: (key: string) => storage.removeMany([key]),
+    },
+  };
+  const formats = new Map<string, SliceFormat>();
+  const storedStates = new Map<string, PersistedState>();
+
+  function persistSlice<State>(key: string, reducer: Reducer<State>, format: SliceFormat) {
+    formats.set(key, format);
+    const config = {
+      ...baseConfig,
+      key,
+      version: format.version,
+      throttle: format.throttleMs,
+      timeout: 0,
+      getStoredState: async () => storedStates.get(key),
+    };
+    // The `_persist` field that redux-persist adds is not part of the app's state type.
+    return persistReducer(config, reducer) as unknown as Reducer<State>;
+  }
+
+  async function readSlice(key: string, {version, migrations = {}}: SliceFormat) {
+    const state = (await getStoredState({...baseConfig, key})) as PersistedState;
+    if (state && !(state._persist.version <= version)) {
+      throw new Error(`Slice ${key} has version ${state._persist.version}, expected ${version}`);
+    }
+    storedStates.set(key, await createMigrate(migrations)(state, version));
+  }
+
+  /** Returns the keys of the slices that could not be read. */
+  async function readSlices(): Promise<string[]> {
+    const unreadableKeys: string[] = [];
+    await Promise.all(
+      [...formats].map(([key, format]) =>
+        readSlice(key, format).catch(() => {
+          // A parser's own message can quote the stored text, which is personal data.
+          services.crashReporter.recordError(new Error(`Slice ${key} is unreadable`), 'state-read');
+          unreadableKeys.push(key);
+        }),
+      ),
+    );
+    return unreadableKeys;
+  }
+
+  /** Moves a slice's rows to keys that are never written again, so that it reads as empty. */
+  async function archiveSlice(key: string) {
+    const sliceKey = KEY_PREFIX + key;
+    const rowKeys = (await storage.getAllKeys()).filter(
+      rowKey => rowKey === sliceKey || rowKey.startsWith(`${sliceKey}/`),
+    );
+    const archivePrefix = `${UNREADABLE_KEY_PREFIX}${services.clock.getWallTimeMs()}/`;
+    const rows = Object.entries(await storage.getMany(rowKeys));
+    await storage.setMany(
+      Object.fromEntries(rows.map(([rowKey, row]) => [archivePrefix + rowKey, row ?? ''])),
+    );
+    await storage.removeMany(rowKeys);
+  }
+
+  /** Account deletion removes archived slices too, since they may hold the user's data. */
+  async function removeArchivedSlices() {
+    const keys = await storage.getAllKeys();
+    await storage.removeMany(keys.filter(key => key.startsWith(UNREADABLE_KEY_PREFIX)));
+  }
+
+  return {persistSlice, readSlices, archiveSlice, removeArchivedSlices, flushValues};
+}
+
+export type Persistence = ReturnType<typeof createPersistence>;

@@ -1,0 +1,53 @@
+import type {Clock} from '../../services/clock/clock';
+import type {Unsubscribe} from '../../utils/emitter';
+import {createTaskQueue} from '../../utils/taskQueue';
+
+const RETRY_DELAY_MS = 5000;
+
+interface StateWriterOptions {
+  clock: Clock;
+  writeValue(key: string, value: string): Promise<void>;
+  onSuccess(): void;
+  onFailure(error: unknown): void;
+}
+
+/** Keeps the newest unsaved value of each key until a write of it succeeds. */
+export function createStateWriter({clock, writeValue, onSuccess, onFailure}: StateWriterOptions) {
+  const unsavedValues = new Map<string, string>();
+  const enqueueTask = createTaskQueue();
+  let cancelRetry: Unsubscribe | undefined;
+
+  async function writeUnsavedValues() {
+    cancelRetry?.();
+    try {
+      for (const [key, value] of [...unsavedValues]) {
+        await writeValue(key, value);
+        if (unsavedValues.get(key) === value) {
+          unsavedValues.delete(key);
+        }
+      }
+      onSuccess();
+    } catch (error) {
+      onFailure(error);
+      cancelRetry = clock.startTimer(flushInBackground, RETRY_DELAY_MS);
+      throw error;
+    }
+  }
+
+  /** Resolves once every value set so far is stored, and rejects if a write fails. */
+  function flushValues() {
+    return enqueueTask(writeUnsavedValues);
+  }
+
+  function flushInBackground() {
+    // `onFailure` has reported the error and a retry is scheduled.
+    flushValues().catch(() => undefined);
+  }
+
+  function setValue(key: string, value: string) {
+    unsavedValues.set(key, value);
+    flushInBackground();
+  }
+
+  return {setValue, flushValues};
+}

@@ -1,0 +1,3 @@
+export type Units = 'km' | 'mi';
+
+export const METERS_PER_UNIT: Record<Units, number> = {km: 1000, mi: 1609.344};

@@ -1,0 +1,39 @@
+import {account} from './account';
+import {calibration} from './calibration';
+import {common} from './common';
+import {cues} from './cues';
+import {dataExport} from './dataExport';
+import {device} from './device';
+import {feedback} from './feedback';
+import {history} from './history';
+import {home} from './home';
+import {liveRun} from './liveRun';
+import {metrics} from './metrics';
+import {profile} from './profile';
+import {runDetail} from './runDetail';
+import {share} from './share';
+import {sync} from './sync';
+import {trends} from './trends';
+import {welcome} from './welcome';
+import {workouts} from './workouts';
+
+export const en = {
+  account,
+  calibration,
+  common,
+  cues,
+  dataExport,
+  device,
+  feedback,
+  history,
+  home,
+  liveRun,
+  metrics,
+  profile,
+  runDetail,
+  share,
+  sync,
+  trends,
+  welcome,
+  workouts,
+};

@@ -1,0 +1,3 @@
+export function RunSettingsScreen() {
+  return null;
+}
