@@ -1,0 +1,96 @@
+import type {Series} from '../../domain/summary/summary';
+
+export interface ValueAxisOptions {
+  /** The smallest range shown, so that noise on a steady run does not look like a change. */
+  minSpan: number;
+  /** Pace is in seconds per unit: ticks fall on round clock values, and lower values plot higher. */
+  isPace?: boolean;
+}
+
+export interface ValueAxis {
+  bottom: number;
+  top: number;
+  /** From `bottom` to `top`, both included. */
+  ticks: number[];
+}
+
+export interface TimeAxis {
+  unit: 's' | 'min' | 'h';
+  ticks: {timeS: number; value: number}[];
+}
+
+const MAX_VALUE_STEP_COUNT = 4;
+const MAX_TIME_STEP_COUNT = 5;
+const PACE_STEPS_S = [5, 10, 15, 20, 30, 60, 120, 180, 300, 600, 900, 1800, 3600];
+const TIME_STEPS_S = [5, 10, 15, 30, 60, 120, 300, 600, 900, 1200, 1800, 3600, 7200, 10_800];
+const LONGEST_TIME_STEPS_S = [6 * 3600, 12 * 3600];
+/** The share of values at each end that may lie outside the axis. */
+const OUTLIER_SHARE = 0.04;
+/** A pace this many times the median is a walk or a stop, and does not stretch the axis. */
+const MAX_PACE_TO_MEDIAN_RATIO = 1.7;
+
+function getQuantile(sortedValues: number[], share: number) {
+  return sortedValues[Math.round(share * (sortedValues.length - 1))] ?? 0;
+}
+
+/** The range of the values, without those that lie far outside the bulk. */
+function getInlierRange(sortedValues: number[], {minSpan, isPace}: ValueAxisOptions) {
+  const slowestPace = getQuantile(sortedValues, 0.5) * MAX_PACE_TO_MEDIAN_RATIO;
+  const candidates = isPace ? sortedValues.filter(value => value <= slowestPace) : sortedValues;
+  const low = getQuantile(candidates, OUTLIER_SHARE);
+  const high = getQuantile(candidates, 1 - OUTLIER_SHARE);
+  const margin = Math.max(high - low, minSpan) / 2;
+  // A short sprint is the point of a pace chart, so the fast side has the wider margin.
+  const lowerLimit = isPace ? Math.min(low - margin, low * 0.6) : low - margin;
+  const inliers = candidates.filter(value => value >= lowerLimit && value <= high + margin);
+  const [min, max] = [getQuantile(inliers, 0), getQuantile(inliers, 1)];
+  const padding = Math.max(0, minSpan - (max - min)) / 2;
+  return {min: min >= 0 ? Math.max(0, min - padding) : min - padding, max: max + padding};
+}
+
+function listDecimalSteps(span: number) {
+  const magnitude = 10 ** Math.floor(Math.log10(span / MAX_VALUE_STEP_COUNT));
+  return [1, 2, 5, 10, 20].map(factor => factor * magnitude);
+}
+
+/** Removes binary rounding error, such as that of 3 × 0.1. */
+function roundOffError(value: number) {
+  return Number(value.toFixed(9));
+}
+
+export function createValueAxis(seriesList: Series[], options: ValueAxisOptions): ValueAxis {
+  const values = seriesList.flat().filter(value => value !== null);
+  values.sort((first, second) => first - second);
+  const {min, max} = getInlierRange(values, options);
+  const getFirstIndex = (step: number) => Math.floor(roundOffError(min / step));
+  const getStepCount = (step: number) => Math.ceil(roundOffError(max / step)) - getFirstIndex(step);
+  const steps = options.isPace ? PACE_STEPS_S : listDecimalSteps(max - min);
+  const step = steps.find(value => getStepCount(value) <= MAX_VALUE_STEP_COUNT) ?? max - min;
+
+  const ticks = Array.from({length: getStepCount(step) + 1}, (_, index) =>
+    roundOffError((getFirstIndex(step) + index) * step),
+  );
+  if (options.isPace) {
+    ticks.reverse();
+  }
+  return {bottom: ticks[0] ?? min, top: ticks.at(-1) ?? max, ticks};
+}
+
+/** Where `value` plots, from 0 at the bottom to 1 at the top. An outlier plots on the edge. */
+export function getAxisFraction({bottom, top}: ValueAxis, value: number) {
+  return Math.max(0, Math.min(1, (value - bottom) / (top - bottom)));
+}
+
+export function createTimeAxis(durationS: number): TimeAxis {
+  const stepS =
+    [...TIME_STEPS_S, ...LONGEST_TIME_STEPS_S].find(
+      value => durationS / value <= MAX_TIME_STEP_COUNT,
+    ) ?? durationS;
+  const unit = stepS >= 3600 ? 'h' : stepS >= 60 ? 'min' : 's';
+  const secondsPerUnit = {s: 1, min: 60, h: 3600}[unit];
+  const ticks = Array.from({length: Math.floor(durationS / stepS) + 1}, (_, index) => ({
+    timeS: index * stepS,
+    value: (index * stepS) / secondsPerUnit,
+  }));
+  return {unit, ticks};
+}
