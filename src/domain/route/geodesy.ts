@@ -1,0 +1,16 @@
+import type {Coordinate} from '../summary/summary';
+
+export const EARTH_RADIUS_M = 6_371_000;
+
+export function toRadians(degrees: number) {
+  return (degrees * Math.PI) / 180;
+}
+
+/** The haversine distance, which also holds across the date line. */
+export function getDistanceM(from: Coordinate, to: Coordinate) {
+  const latitudeTerm = Math.sin(toRadians(to.lat - from.lat) / 2) ** 2;
+  const longitudeTerm = Math.sin(toRadians(to.lon - from.lon) / 2) ** 2;
+  const haversine =
+    latitudeTerm + Math.cos(toRadians(from.lat)) * Math.cos(toRadians(to.lat)) * longitudeTerm;
+  return 2 * EARTH_RADIUS_M * Math.asin(Math.sqrt(Math.min(1, haversine)));
+}
