@@ -1,3 +1,108 @@
+import type {SignInTarget} from '../../src/domain/account/signInInput';
+import {
+  MAX_ATTEMPT_COUNT,
+  RESEND_COOLDOWN_S,
+  type RequestCodeResponse,
+} from '../../src/domain/account/signInProtocol';
+import type {AccountApi} from '../../src/services/firebase/account';
+import {createEmitter} from '../../src/utils/emitter';
+
+export const FAKE_CODE = '246810';
+
+export function getFakeUserId(address: string) {
+  return `user-${address}`;
+}
+
+/** The SDK and the account functions in memory. Reuse the instance to keep its session. */
 export function createFakeAccountApi() {
-  return {};
+  const sessionChanges = createEmitter<string | null>();
+  const attemptCounts = new Map<string, number>();
+  const requestedTargets: SignInTarget[] = [];
+  const deletedUserIds: string[] = [];
+  const faults = {
+    isUnreachable: false,
+    /** `deleteAccount` takes effect, but its caller sees a failure. */
+    isDeletionReplyLost: false,
+    requestRefusal: null as RequestCodeResponse | null,
+  };
+  let sessionUserId: string | null = null;
+  let isSessionRevoked = false;
+
+  function assertReachable() {
+    if (faults.isUnreachable) {
+      throw new Error('functions/internal');
+    }
+  }
+
+  function setSession(userId: string | null) {
+    sessionUserId = userId;
+    isSessionRevoked = false;
+    sessionChanges.emit(userId);
+  }
+
+  const api: AccountApi = {
+    isAvailable: true,
+    async requestCode(target) {
+      assertReachable();
+      if (faults.requestRefusal) {
+        return faults.requestRefusal;
+      }
+      requestedTargets.push(target);
+      attemptCounts.set(target.address, 0);
+      return {status: 'sent', retryAfterS: RESEND_COOLDOWN_S};
+    },
+    async signInWithCode({address}, code) {
+      assertReachable();
+      const attemptCount = attemptCounts.get(address);
+      if (attemptCount === undefined) {
+        return {status: 'expired'};
+      }
+      if (code === FAKE_CODE && attemptCount < MAX_ATTEMPT_COUNT) {
+        attemptCounts.delete(address);
+        setSession(getFakeUserId(address));
+        return {status: 'signedIn', userId: getFakeUserId(address)};
+      }
+      attemptCounts.set(address, attemptCount + 1);
+      const remainingAttemptCount = MAX_ATTEMPT_COUNT - attemptCount - 1;
+      return remainingAttemptCount > 0
+        ? {status: 'wrong', remainingAttemptCount}
+        : {status: 'exhausted'};
+    },
+    subscribeToSession(listener) {
+      void Promise.resolve().then(() => listener(sessionUserId));
+      return sessionChanges.subscribe(listener);
+    },
+    async refreshSession() {
+      assertReachable();
+      if (isSessionRevoked) {
+        setSession(null);
+      }
+    },
+    signOut: async () => setSession(null),
+    async deleteAccount() {
+      assertReachable();
+      if (sessionUserId === null) {
+        throw new Error('functions/unauthenticated');
+      }
+      deletedUserIds.push(sessionUserId);
+      isSessionRevoked = true;
+      if (faults.isDeletionReplyLost) {
+        throw new Error('functions/deadline-exceeded');
+      }
+    },
+  };
+
+  return {
+    ...api,
+    faults,
+    requestedTargets,
+    deletedUserIds,
+    setSession,
+    getSessionUserId: () => sessionUserId,
+    expireCodes: () => attemptCounts.clear(),
+    /** The app learns of it at its next `refreshSession`. */
+    revokeSession() {
+      isSessionRevoked = true;
+    },
+  };
 }

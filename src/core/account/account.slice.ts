@@ -1,17 +1,42 @@
-import {createSlice} from '@reduxjs/toolkit';
+import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import type {SignInTarget} from '../../domain/account/signInInput';
+
+/**
+ * `revoked`: the server ended the sign-in, and the user is asked to renew it. `signingOut`,
+ * `deleting` (cloud data) and `deleted` (local data remains) are stored, so that the next launch
+ * completes an interrupted operation.
+ */
+export type AccountStatus = 'guest' | 'signedIn' | 'revoked' | 'signingOut' | 'deleting' | 'deleted';
 
 export interface AccountState {
-  /** Null for a guest. */
+  /** The account whose data is shown. Null for a guest. */
   userId: string | null;
+  target: SignInTarget | null;
+  status: AccountStatus;
 }
 
-const initialState: AccountState = {userId: null};
+const initialState: AccountState = {userId: null, target: null, status: 'guest'};
 
 export const accountSlice = createSlice({
   name: 'account',
   initialState,
-  reducers: {},
-  selectors: {selectUserId: state => state.userId},
+  reducers: {
+    signedIn: (_, action: PayloadAction<{userId: string; target: SignInTarget}>): AccountState => ({
+      ...action.payload,
+      status: 'signedIn',
+    }),
+    accountStatusChanged(state, action: PayloadAction<Exclude<AccountStatus, 'guest'>>) {
+      state.status = action.payload;
+    },
+    signedOut: () => initialState,
+  },
+  selectors: {
+    selectUserId: state => state.userId,
+    /** Null whenever no cloud call may be made. */
+    selectSyncUserId: state => (state.status === 'signedIn' ? state.userId : null),
+    selectAccountStatus: state => state.status,
+  },
 });
 
-export const {selectUserId} = accountSlice.selectors;
+export const {signedIn, accountStatusChanged, signedOut} = accountSlice.actions;
+export const {selectUserId, selectSyncUserId, selectAccountStatus} = accountSlice.selectors;

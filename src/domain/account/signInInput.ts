@@ -1,0 +1,72 @@
+import {parsePhoneNumberFromString} from 'libphonenumber-js';
+import {string} from 'yup';
+
+export const CODE_LENGTH = 6;
+/** The longest address that SMTP carries (RFC 5321). */
+const MAX_TARGET_LENGTH = 254;
+
+export type SignInChannel = 'email' | 'phone';
+
+export interface SignInTarget {
+  channel: SignInChannel;
+  /** A lowercase email address, or a phone number in E.164 format. */
+  address: string;
+}
+
+export type TargetProblem = 'empty' | 'invalid' | 'missingCountryCode';
+export type ParsedTarget = {target: SignInTarget} | {problem: TargetProblem};
+
+const emailSchema = string()
+  .email()
+  .matches(/@.+\.[a-z][a-z0-9-]+$/);
+
+/** Converts full-width characters, and drops the invisible ones that a copied contact carries. */
+function normalizeText(text: string) {
+  return text
+    .normalize('NFKC')
+    .replace(/[\u200b-\u200f\u202a-\u202e\u2060-\u2069]/g, '')
+    .trim();
+}
+
+function parseEmailAddress(text: string): ParsedTarget {
+  const address = text.toLowerCase();
+  return emailSchema.isValidSync(address)
+    ? {target: {channel: 'email', address}}
+    : {problem: 'invalid'};
+}
+
+function parsePhoneNumber(text: string): ParsedTarget {
+  const compactText = text.replace(/[\s()[\]./\u2010-\u2015\u2212-]/g, '').replace(/^00/, '+');
+  if (/^\d+$/.test(compactText)) {
+    return {problem: 'missingCountryCode'};
+  }
+  const phoneNumber = parsePhoneNumberFromString(compactText, {extract: false});
+  return phoneNumber?.isValid() && !phoneNumber.ext
+    ? {target: {channel: 'phone', address: phoneNumber.number}}
+    : {problem: 'invalid'};
+}
+
+/** The form and the server both use this, so one person always maps to one account. */
+export function parseSignInTarget(channel: SignInChannel, typedText: string): ParsedTarget {
+  const text = normalizeText(typedText);
+  if (text === '') {
+    return {problem: 'empty'};
+  }
+  if (text.length > MAX_TARGET_LENGTH) {
+    return {problem: 'invalid'};
+  }
+  return channel === 'email' ? parseEmailAddress(text) : parsePhoneNumber(text);
+}
+
+export function formatSignInTarget({channel, address}: SignInTarget) {
+  return channel === 'phone'
+    ? (parsePhoneNumberFromString(address)?.formatInternational() ?? address)
+    : address;
+}
+
+/** Returns at most `CODE_LENGTH` digits from a typed code, or from a whole pasted message. */
+export function extractCodeDigits(typedText: string) {
+  const text = normalizeText(typedText);
+  const completeCode = /(?:^|\D)(\d{3}[\s-]?\d{3})(?!\d)/.exec(text)?.[1];
+  return (completeCode ?? text).replace(/\D/g, '').slice(0, CODE_LENGTH);
+}

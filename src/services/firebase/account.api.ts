@@ -1,0 +1,71 @@
+import {FirebaseError} from 'firebase/app';
+import {AuthErrorCodes, onAuthStateChanged, signInWithCustomToken, signOut} from 'firebase/auth';
+import {httpsCallable} from 'firebase/functions';
+import type {SignInTarget} from '../../domain/account/signInInput';
+import type {
+  RequestCodeResponse,
+  VerifyCodeRequest,
+  VerifyCodeResponse,
+} from '../../domain/account/signInProtocol';
+import type {AccountApi} from './account';
+import type {FirebaseClient} from './firebaseClient';
+
+const SIGN_IN_TIMEOUT_MS = 30_000;
+const DELETION_TIMEOUT_MS = 120_000;
+
+/** The SDK ends a session itself for a disabled user or an expired token, but not for these. */
+const INVALID_SESSION_CODES = ['auth/invalid-refresh-token', AuthErrorCodes.INVALID_AUTH];
+
+function hasErrorCode(error: unknown, codes: string[]) {
+  return error instanceof FirebaseError && codes.includes(error.code);
+}
+
+export function createAccountApi({auth, functions}: FirebaseClient): AccountApi {
+  const callRequestCode = httpsCallable<SignInTarget, RequestCodeResponse>(
+    functions,
+    'requestCode',
+    {timeout: SIGN_IN_TIMEOUT_MS},
+  );
+  const callVerifyCode = httpsCallable<VerifyCodeRequest, VerifyCodeResponse>(
+    functions,
+    'verifyCode',
+    {timeout: SIGN_IN_TIMEOUT_MS},
+  );
+  const callDeleteAccount = httpsCallable(functions, 'deleteAccount', {
+    timeout: DELETION_TIMEOUT_MS,
+  });
+
+  return {
+    isAvailable: true,
+    requestCode: async target => (await callRequestCode(target)).data,
+    async signInWithCode(target, code) {
+      const {data} = await callVerifyCode({...target, code});
+      if (data.status !== 'verified') {
+        return data;
+      }
+      try {
+        const {user} = await signInWithCustomToken(auth, data.customToken);
+        return {status: 'signedIn', userId: user.uid};
+      } catch (error) {
+        if (hasErrorCode(error, [AuthErrorCodes.USER_DISABLED])) {
+          return {status: 'disabled'};
+        }
+        throw error;
+      }
+    },
+    subscribeToSession: listener => onAuthStateChanged(auth, user => listener(user?.uid ?? null)),
+    async refreshSession() {
+      try {
+        await auth.currentUser?.reload();
+      } catch (error) {
+        if (hasErrorCode(error, INVALID_SESSION_CODES)) {
+          await signOut(auth);
+        } else if (auth.currentUser) {
+          throw error;
+        }
+      }
+    },
+    signOut: () => signOut(auth),
+    deleteAccount: async () => void (await callDeleteAccount()),
+  };
+}
