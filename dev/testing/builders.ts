@@ -60,6 +60,7 @@ export function buildRun(overrides: Partial<Run> = {}): Run {
     avgPaceSPerKm: 250,
     avgCadenceSpm: 160,
     avgStrideM: 1.5,
+    bestEffortsS: [],
     distanceScale: 1,
     pods: [buildRunPod()],
     pauses: [],

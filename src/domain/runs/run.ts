@@ -47,6 +47,8 @@ export interface Run {
   avgPaceSPerKm: number | null;
   avgCadenceSpm: number | null;
   avgStrideM: number | null;
+  /** The run's fastest times over the distances in `BEST_EFFORTS` that it reached. */
+  bestEffortsS: number[];
   /** The treadmill correction, applied over unchanged samples. 1 when there is none. */
   distanceScale: number;
   pods: RunPod[];

@@ -1,8 +1,15 @@
-import type {GaitField} from '../gait/gaitFields';
+import type {Fatigue} from '../analysis/fatigue';
+import type {PaceBandFigures} from '../analysis/paceBands';
+import {GAIT_FIELDS} from '../gait/gaitFields';
 import type {PlannedStep} from '../workouts/workout';
 import type {Units} from '../units';
 
-export type Metric = GaitField | 'verticalRatioPct' | 'posturePowerRatioPct' | 'impactG';
+/** Metrics with a value per second and foot. The two ratios are derived from averages of these. */
+export const SAMPLED_METRICS = [...GAIT_FIELDS, 'impactG'] as const;
+export type SampledMetric = (typeof SAMPLED_METRICS)[number];
+
+export const METRICS = [...SAMPLED_METRICS, 'verticalRatioPct', 'posturePowerRatioPct'] as const;
+export type Metric = (typeof METRICS)[number];
 export type MetricAverages = Record<Metric, number | null>;
 
 export const BALANCE_METRICS = [
@@ -48,6 +55,9 @@ export interface Lap extends Interval {
 /** Point i is the mean over run time `i × intervalS` to `(i + 1) × intervalS`; null is a gap. */
 export type Series = (number | null)[];
 
+/** A metric that was never measured is absent. */
+export type MetricSeries = Partial<Record<Metric, Series>>;
+
 export interface Coordinate {
   lat: number;
   lon: number;
@@ -62,13 +72,20 @@ export interface RouteSummary {
 
 /** Everything that a run's screens show: a pure function of its row and its samples. */
 export interface RunSummary {
+  distanceM: number;
   averages: MetricAverages;
   /** Null unless the run has data from two pods. */
   balance: Record<BalanceMetric, Balance | null> | null;
   splits: Record<Units, Interval[]>;
   laps: Lap[];
   seriesIntervalS: number;
-  /** Both feet combined. A metric that was never measured is absent. */
-  series: Partial<Record<Metric, Series>>;
+  /** Both feet combined. */
+  series: MetricSeries;
+  /** Null unless the run has data from two pods. */
+  footSeries: {left: MetricSeries; right: MetricSeries} | null;
   route: RouteSummary | null;
+  /** In the order of `BEST_EFFORTS`, for the distances that the run reached. */
+  bestEffortsS: number[];
+  paceBands: PaceBandFigures[];
+  fatigue: Fatigue;
 }

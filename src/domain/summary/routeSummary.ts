@@ -1,0 +1,138 @@
+import type {RoutePoint} from '../samples/samples';
+import {METERS_PER_UNIT} from '../units';
+import type {Coordinate, RouteSummary} from './summary';
+import {getTimeAtDistance, type Timeline} from './timeline';
+
+/** Not counting the ends of segments, which are always kept. */
+export const MAX_ROUTE_POINT_COUNT = 500;
+/** Longer routes are thinned evenly first, which bounds the cost of the simplification. */
+const MAX_CANDIDATE_COUNT = 4000;
+const MIN_DEVIATION_M = 1;
+/** A marker is left out if no fix is this close in time to the moment it was reached. */
+const MAX_MARKER_OFFSET_S = 15;
+const METERS_PER_DEGREE = 111_195;
+
+interface Vertex {
+  point: RoutePoint;
+  xM: number;
+  yM: number;
+  /** The largest Douglas–Peucker tolerance at which this vertex is kept. */
+  deviationM: number;
+}
+
+function splitIntoSegments(route: RoutePoint[]) {
+  const segments: RoutePoint[][] = [];
+  let segment: RoutePoint[] = [];
+  for (const point of route) {
+    if (point.isSegmentStart || segments.length === 0) {
+      segment = [];
+      segments.push(segment);
+    }
+    segment.push(point);
+  }
+  return segments;
+}
+
+function createVertex(point: RoutePoint, origin: Coordinate): Vertex {
+  const eastDeg = ((point.lon - origin.lon + 540) % 360) - 180;
+  return {
+    point,
+    xM: eastDeg * METERS_PER_DEGREE * Math.cos((origin.lat * Math.PI) / 180),
+    yM: (point.lat - origin.lat) * METERS_PER_DEGREE,
+    deviationM: 0,
+  };
+}
+
+/** Measures to the line segment, not the infinite line, so an out-and-back keeps its turn. */
+function getDeviationM(vertex: Vertex, start: Vertex, end: Vertex) {
+  const chordX = end.xM - start.xM;
+  const chordY = end.yM - start.yM;
+  const offsetX = vertex.xM - start.xM;
+  const offsetY = vertex.yM - start.yM;
+  const projection = (offsetX * chordX + offsetY * chordY) / (chordX * chordX + chordY * chordY);
+  const fraction = Math.max(0, Math.min(1, projection || 0));
+  return Math.hypot(offsetX - fraction * chordX, offsetY - fraction * chordY);
+}
+
+/** Runs Douglas–Peucker once and records each vertex's `deviationM`. */
+function rankVertices(vertices: Vertex[]) {
+  const getVertex = (index: number) => vertices[index] as Vertex;
+  const lastIndex = vertices.length - 1;
+  getVertex(0).deviationM = Infinity;
+  getVertex(lastIndex).deviationM = Infinity;
+  const ranges = [{startIndex: 0, endIndex: lastIndex}];
+  for (let range = ranges.pop(); range; range = ranges.pop()) {
+    const {startIndex, endIndex} = range;
+    const [start, end] = [getVertex(startIndex), getVertex(endIndex)];
+    let farthestIndex = startIndex;
+    let maxDeviationM = MIN_DEVIATION_M;
+    for (let index = startIndex + 1; index < endIndex; index++) {
+      const deviationM = getDeviationM(getVertex(index), start, end);
+      if (deviationM > maxDeviationM) {
+        farthestIndex = index;
+        maxDeviationM = deviationM;
+      }
+    }
+    if (farthestIndex !== startIndex) {
+      const deviationM = Math.min(maxDeviationM, start.deviationM, end.deviationM);
+      getVertex(farthestIndex).deviationM = deviationM;
+      ranges.push({startIndex, endIndex: farthestIndex}, {startIndex: farthestIndex, endIndex});
+    }
+  }
+  return vertices;
+}
+
+function roundCoordinate({lat, lon}: Coordinate): Coordinate {
+  return {lat: Number(lat.toFixed(6)), lon: Number(lon.toFixed(6))};
+}
+
+function simplifyRoute(route: RoutePoint[], origin: Coordinate) {
+  const step = Math.ceil(route.length / MAX_CANDIDATE_COUNT);
+  const segments = splitIntoSegments(route).map(segment =>
+    rankVertices(
+      segment
+        .filter((_, index) => index % step === 0 || index === segment.length - 1)
+        .map(point => createVertex(point, origin)),
+    ),
+  );
+  const deviationsM = segments
+    .flatMap(vertices => vertices.slice(1, -1).map(({deviationM}) => deviationM))
+    .sort((first, second) => second - first);
+  const toleranceM = deviationsM[MAX_ROUTE_POINT_COUNT] ?? 0;
+  return segments.map(vertices =>
+    vertices.filter(({deviationM}) => deviationM > toleranceM).map(({point}) => roundCoordinate(point)),
+  );
+}
+
+function buildMarkers(route: RoutePoint[], timeline: Timeline, spacingM: number) {
+  const markers: RouteSummary['markers']['km'] = [];
+  let index = 0;
+  for (let number = 1; number * spacingM <= timeline.totalDistanceM; number++) {
+    const timeS = getTimeAtDistance(timeline, number * spacingM);
+    while ((route[index + 1]?.tS ?? Infinity) <= timeS) {
+      index++;
+    }
+    const point = route
+      .slice(index, index + 2)
+      .find(({tS}) => Math.abs(tS - timeS) <= MAX_MARKER_OFFSET_S);
+    if (point) {
+      markers.push({...roundCoordinate(point), number});
+    }
+  }
+  return markers;
+}
+
+/** Null for fewer than two points, which draw no line. */
+export function buildRouteSummary(route: RoutePoint[], timeline: Timeline): RouteSummary | null {
+  const [origin] = route;
+  if (!origin || route.length < 2) {
+    return null;
+  }
+  return {
+    segments: simplifyRoute(route, origin),
+    markers: {
+      km: buildMarkers(route, timeline, METERS_PER_UNIT.km),
+      mi: buildMarkers(route, timeline, METERS_PER_UNIT.mi),
+    },
+  };
+}
