@@ -9,7 +9,14 @@ export const runsAdapter = createEntityAdapter<Run>({
 export type RunChanges = Partial<
   Pick<
     Run,
-    'title' | 'notes' | 'distanceScale' | 'distanceM' | 'avgPaceSPerKm' | 'avgStrideM' | 'deleted'
+    | 'title'
+    | 'notes'
+    | 'distanceScale'
+    | 'distanceM'
+    | 'avgPaceSPerKm'
+    | 'avgStrideM'
+    | 'bestEffortsS'
+    | 'deleted'
   >
 >;
 

@@ -13,7 +13,12 @@ const MIN_MATCHED_FRACTION = 0.25;
 const MAX_SPEED_DIFFERENCE = 0.01;
 const MIN_STANDARD_ERROR_COUNT = 3;
 
-export const FATIGUE_METRICS = ['contactMs', 'cadenceSpm', 'stiffnessKnM', 'contactLeftPct'] as const;
+export const FATIGUE_METRICS = [
+  'contactMs',
+  'cadenceSpm',
+  'stiffnessKnM',
+  'contactLeftPct',
+] as const;
 export type FatigueMetric = (typeof FATIGUE_METRICS)[number];
 
 /** The smallest change that is reported, in percent of the early value. */

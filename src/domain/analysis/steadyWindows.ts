@@ -1,9 +1,4 @@
-import {
-  buildAverages,
-  getContactLeftPct,
-  getMovingMean,
-  type RunColumns,
-} from '../summary/columns';
+import {buildAverages, getContactLeftPct, getMovingMean, type RunColumns} from '../summary/columns';
 import type {MetricAverages} from '../summary/summary';
 
 export const WINDOW_DURATION_S = 20;

@@ -1,3 +1,4 @@
+import {createProjection, type Point, type Projection} from '../route/projection';
 import type {RoutePoint} from '../samples/samples';
 import {METERS_PER_UNIT} from '../units';
 import type {Coordinate, RouteSummary} from './summary';
@@ -7,17 +8,16 @@ import {getTimeAtDistance, type Timeline} from './timeline';
 export const MAX_ROUTE_POINT_COUNT = 500;
 /** Longer routes are thinned evenly first, which bounds the cost of the simplification. */
 const MAX_CANDIDATE_COUNT = 4000;
-const MIN_DEVIATION_M = 1;
+/** Deviations are measured in a drawing of this size, which is finer than any screen's. */
+const VIEWPORT = {width: 1000, height: 1000, padding: 0};
+const MIN_DEVIATION = 0.5;
 /** A marker is left out if no fix is this close in time to the moment it was reached. */
 const MAX_MARKER_OFFSET_S = 15;
-const METERS_PER_DEGREE = 111_195;
 
-interface Vertex {
+interface Vertex extends Point {
   point: RoutePoint;
-  xM: number;
-  yM: number;
   /** The largest Douglas–Peucker tolerance at which this vertex is kept. */
-  deviationM: number;
+  deviation: number;
 }
 
 function splitIntoSegments(route: RoutePoint[]) {
@@ -33,49 +33,39 @@ function splitIntoSegments(route: RoutePoint[]) {
   return segments;
 }
 
-function createVertex(point: RoutePoint, origin: Coordinate): Vertex {
-  const eastDeg = ((point.lon - origin.lon + 540) % 360) - 180;
-  return {
-    point,
-    xM: eastDeg * METERS_PER_DEGREE * Math.cos((origin.lat * Math.PI) / 180),
-    yM: (point.lat - origin.lat) * METERS_PER_DEGREE,
-    deviationM: 0,
-  };
-}
-
 /** Measures to the line segment, not the infinite line, so an out-and-back keeps its turn. */
-function getDeviationM(vertex: Vertex, start: Vertex, end: Vertex) {
-  const chordX = end.xM - start.xM;
-  const chordY = end.yM - start.yM;
-  const offsetX = vertex.xM - start.xM;
-  const offsetY = vertex.yM - start.yM;
+function getDeviation(vertex: Vertex, start: Vertex, end: Vertex) {
+  const chordX = end.x - start.x;
+  const chordY = end.y - start.y;
+  const offsetX = vertex.x - start.x;
+  const offsetY = vertex.y - start.y;
   const projection = (offsetX * chordX + offsetY * chordY) / (chordX * chordX + chordY * chordY);
   const fraction = Math.max(0, Math.min(1, projection || 0));
   return Math.hypot(offsetX - fraction * chordX, offsetY - fraction * chordY);
 }
 
-/** Runs Douglas–Peucker once and records each vertex's `deviationM`. */
+/** Runs Douglas–Peucker once and records each vertex's `deviation`. */
 function rankVertices(vertices: Vertex[]) {
   const getVertex = (index: number) => vertices[index] as Vertex;
   const lastIndex = vertices.length - 1;
-  getVertex(0).deviationM = Infinity;
-  getVertex(lastIndex).deviationM = Infinity;
+  getVertex(0).deviation = Infinity;
+  getVertex(lastIndex).deviation = Infinity;
   const ranges = [{startIndex: 0, endIndex: lastIndex}];
   for (let range = ranges.pop(); range; range = ranges.pop()) {
     const {startIndex, endIndex} = range;
     const [start, end] = [getVertex(startIndex), getVertex(endIndex)];
     let farthestIndex = startIndex;
-    let maxDeviationM = MIN_DEVIATION_M;
+    let maxDeviation = MIN_DEVIATION;
     for (let index = startIndex + 1; index < endIndex; index++) {
-      const deviationM = getDeviationM(getVertex(index), start, end);
-      if (deviationM > maxDeviationM) {
+      const deviation = getDeviation(getVertex(index), start, end);
+      if (deviation > maxDeviation) {
         farthestIndex = index;
-        maxDeviationM = deviationM;
+        maxDeviation = deviation;
       }
     }
     if (farthestIndex !== startIndex) {
-      const deviationM = Math.min(maxDeviationM, start.deviationM, end.deviationM);
-      getVertex(farthestIndex).deviationM = deviationM;
+      const deviation = Math.min(maxDeviation, start.deviation, end.deviation);
+      getVertex(farthestIndex).deviation = deviation;
       ranges.push({startIndex, endIndex: farthestIndex}, {startIndex: farthestIndex, endIndex});
     }
   }
@@ -86,21 +76,23 @@ function roundCoordinate({lat, lon}: Coordinate): Coordinate {
   return {lat: Number(lat.toFixed(6)), lon: Number(lon.toFixed(6))};
 }
 
-function simplifyRoute(route: RoutePoint[], origin: Coordinate) {
+function simplifyRoute(route: RoutePoint[], projection: Projection) {
   const step = Math.ceil(route.length / MAX_CANDIDATE_COUNT);
   const segments = splitIntoSegments(route).map(segment =>
     rankVertices(
       segment
         .filter((_, index) => index % step === 0 || index === segment.length - 1)
-        .map(point => createVertex(point, origin)),
+        .map(point => ({...projection.projectCoordinate(point), point, deviation: 0})),
     ),
   );
-  const deviationsM = segments
-    .flatMap(vertices => vertices.slice(1, -1).map(({deviationM}) => deviationM))
+  const deviations = segments
+    .flatMap(vertices => vertices.slice(1, -1).map(({deviation}) => deviation))
     .sort((first, second) => second - first);
-  const toleranceM = deviationsM[MAX_ROUTE_POINT_COUNT] ?? 0;
+  const tolerance = deviations[MAX_ROUTE_POINT_COUNT] ?? 0;
   return segments.map(vertices =>
-    vertices.filter(({deviationM}) => deviationM > toleranceM).map(({point}) => roundCoordinate(point)),
+    vertices
+      .filter(({deviation}) => deviation > tolerance)
+      .map(({point}) => roundCoordinate(point)),
   );
 }
 
@@ -124,12 +116,12 @@ function buildMarkers(route: RoutePoint[], timeline: Timeline, spacingM: number)
 
 /** Null for fewer than two points, which draw no line. */
 export function buildRouteSummary(route: RoutePoint[], timeline: Timeline): RouteSummary | null {
-  const [origin] = route;
-  if (!origin || route.length < 2) {
+  const projection = createProjection([route], VIEWPORT);
+  if (!projection || route.length < 2) {
     return null;
   }
   return {
-    segments: simplifyRoute(route, origin),
+    segments: simplifyRoute(route, projection),
     markers: {
       km: buildMarkers(route, timeline, METERS_PER_UNIT.km),
       mi: buildMarkers(route, timeline, METERS_PER_UNIT.mi),
