@@ -6,6 +6,9 @@ import {runsAdapter} from './runs.slice';
 
 const {selectAll, selectById} = runsAdapter.getSelectors((state: RootState) => state.runs);
 
+/** Includes deleted runs and other accounts' runs. Newest first. */
+export const selectStoredRuns = selectAll;
+
 function isVisibleRun(run: Run, userId: string | null) {
   return !run.deleted && (run.userId === null || run.userId === userId);
 }
@@ -19,3 +22,8 @@ export function selectVisibleRun(state: RootState, runId: string): Run | undefin
   const run: Run | undefined = selectById(state, runId);
   return run && isVisibleRun(run, selectUserId(state)) ? run : undefined;
 }
+
+export const selectGuestRunCount = createSelector(
+  [selectAll],
+  runs => runs.filter(run => run.userId === null).length,
+);

@@ -1,0 +1,23 @@
+import type {Run} from '../../domain/runs/run';
+import type {CoreContext} from '../core';
+import {listChunkKeys} from './chunkStore';
+import {cleanupsFinished} from './runs.slice';
+
+/**
+ * Stores the state, then removes the chunks and summaries of the runs that it no longer shows. In
+ * this order a kill never leaves a visible run without its samples. Rejects if a write fails; the
+ * cleanups then stay pending.
+ */
+export async function saveAndCleanUpRuns(context: CoreContext) {
+  const {storage, summaryStore, getState, dispatch, saveState} = context;
+  const savedCleanups = new Set(getState().runs.pendingCleanups);
+  await saveState();
+  const runs = getState().runs.pendingCleanups.filter(run => savedCleanups.has(run));
+  if (runs.length > 0) {
+    await Promise.all([
+      storage.removeMany(runs.flatMap(listChunkKeys)),
+      summaryStore.removeSummaries(runs as Run[]),
+    ]);
+    dispatch(cleanupsFinished(runs.map(run => run.id)));
+  }
+}
