@@ -16,11 +16,11 @@ interface Envelope<Content> {
   content: Content;
 }
 
-function getSummaryKey(run: Run) {
+function getSummaryKey(run: Pick<Run, 'id'>) {
   return `run/${run.id}/summary`;
 }
 
-function getFiguresKey(run: Run) {
+function getFiguresKey(run: Pick<Run, 'id'>) {
   return `run/${run.id}/figures`;
 }
 
@@ -114,7 +114,7 @@ export function createSummaryStore(storage: KeyValueStorage, chunkStore: ChunkSt
     }
   }
 
-  function removeSummaries(runs: Run[]) {
+  function removeSummaries(runs: Pick<Run, 'id'>[]) {
     return storage.removeMany(runs.flatMap(run => [getSummaryKey(run), getFiguresKey(run)]));
   }
 
