@@ -1,0 +1,89 @@
+import type {ReactNode} from 'react';
+import {KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useModalPresence} from '../hooks/useModalPresence';
+import {colors, radii, scaleSize, spacing, type Tone} from '../theme';
+import {Button, type ButtonAction} from './Button';
+import type {IconName} from './Icon';
+import {IconBadge} from './IconBadge';
+import {Text} from './Text';
+
+interface DialogProps {
+  isVisible: boolean;
+  title: string;
+  message?: string;
+  icon?: IconName;
+  tone?: Tone;
+  /** Top to bottom. By default the first is a primary button and the others are text buttons. */
+  actions: ButtonAction[];
+  /** Called for Android's back button. */
+  onClose(): void;
+  children?: ReactNode;
+}
+
+/** To appear above an open `Sheet` on iOS, a dialog must be one of that sheet's children. */
+export function Dialog(props: DialogProps) {
+  const {isVisible, title, message, icon, tone, actions, onClose, children} = props;
+  const isPresented = useModalPresence(isVisible);
+  const insets = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={title}
+      visible={isPresented}
+      onRequestClose={onClose}>
+      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[
+            styles.content,
+            {paddingTop: insets.top + spacing.xl, paddingBottom: insets.bottom + spacing.xl},
+          ]}>
+          <View style={styles.dialog}>
+            <View style={styles.text}>
+              {icon && <IconBadge icon={icon} tone={tone} size={scaleSize(56)} />}
+              <Text role="heading" variant="title" align="center">
+                {title}
+              </Text>
+              {message ? (
+                <Text color="textSecondary" align="center">
+                  {message}
+                </Text>
+              ) : null}
+            </View>
+            {children}
+            <View style={styles.actions}>
+              {actions.map((action, index) => (
+                <Button key={action.label} variant={index === 0 ? 'primary' : 'text'} {...action} />
+              ))}
+            </View>
+          </View>
+        </ScrollView>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: {flex: 1, backgroundColor: colors.scrim},
+  content: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.xl,
+  },
+  dialog: {
+    width: '100%',
+    maxWidth: 360,
+    gap: spacing.lg,
+    padding: spacing.xl,
+    paddingTop: spacing.xl + spacing.xs,
+    borderRadius: radii.card,
+    backgroundColor: colors.surface,
+  },
+  text: {alignItems: 'center', gap: spacing.sm},
+  actions: {gap: spacing.sm},
+});

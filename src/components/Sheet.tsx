@@ -1,0 +1,93 @@
+import {useEffect, useRef, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ScrollView, StyleSheet, View} from 'react-native';
+import BottomSheet from 'react-native-raw-bottom-sheet';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useModalPresence} from '../hooks/useModalPresence';
+import {colors, radii, spacing} from '../theme';
+import {IconButton} from './IconButton';
+import {Text} from './Text';
+
+interface SheetProps {
+  isVisible: boolean;
+  title: string;
+  /** A request to close, by button, drag, backdrop or back. The owner can ask before closing. */
+  onClose(): void;
+  /** False when the content is a list that scrolls by itself. */
+  isScrollable?: boolean;
+  children: ReactNode;
+}
+
+/** A bottom sheet as tall as its content, which is mounted only while the sheet is open. */
+export function Sheet({isVisible, title, onClose, isScrollable = true, children}: SheetProps) {
+  const {t} = useTranslation();
+  const isPresented = useModalPresence(isVisible);
+  const insets = useSafeAreaInsets();
+  const contentStyle = [styles.content, {paddingBottom: insets.bottom + spacing.xl}];
+  // The library's drag handler keeps the callback of its first render.
+  const latestOnClose = useRef(onClose);
+  useEffect(() => {
+    latestOnClose.current = onClose;
+  }, [onClose]);
+
+  return (
+    <BottomSheet
+      draggable
+      closeOnPressBack
+      closeDuration={0}
+      onClose={() => latestOnClose.current()}
+      customModalProps={{
+        visible: isPresented,
+        animationType: 'fade',
+        statusBarTranslucent: true,
+        navigationBarTranslucent: true,
+        'aria-label': title,
+      }}
+      customAvoidingViewProps={{behavior: 'padding'}}
+      customStyles={{
+        wrapper: [styles.scrim, {paddingTop: insets.top + spacing.md}],
+        container: styles.sheet,
+        draggableIcon: styles.handle,
+      }}>
+      <View style={styles.header}>
+        <Text role="heading" variant="title" style={styles.title}>
+          {title}
+        </Text>
+        <IconButton
+          icon="close"
+          color="textSecondary"
+          label={t('common.close')}
+          onPress={onClose}
+        />
+      </View>
+      {isScrollable ? (
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={contentStyle}>
+          {children}
+        </ScrollView>
+      ) : (
+        <View style={[contentStyle, styles.shrinking]}>{children}</View>
+      )}
+    </BottomSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: {backgroundColor: colors.scrim},
+  sheet: {
+    height: 'auto',
+    flexShrink: 1,
+    borderTopLeftRadius: radii.card,
+    borderTopRightRadius: radii.card,
+    backgroundColor: colors.surface,
+  },
+  handle: {backgroundColor: colors.divider},
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: spacing.xl,
+    paddingRight: spacing.sm,
+  },
+  title: {flex: 1},
+  content: {gap: spacing.md, paddingTop: spacing.sm, paddingHorizontal: spacing.xl},
+  shrinking: {flexShrink: 1},
+});

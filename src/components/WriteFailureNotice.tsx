@@ -1,0 +1,28 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {selectHasWriteFailure} from '../core/app/app.slice';
+import {useAppSelector} from '../hooks/useCore';
+import {spacing} from '../theme';
+import {Banner} from './Banner';
+
+/** Part of every `Screen`. Stays until a retried write succeeds. */
+export function WriteFailureNotice() {
+  const {t} = useTranslation();
+  const hasWriteFailure = useAppSelector(selectHasWriteFailure);
+  if (!hasWriteFailure) {
+    return null;
+  }
+  return (
+    <Banner
+      tone="error"
+      icon="content-save-alert-outline"
+      title={t('common.writeFailure.title')}
+      message={t('common.writeFailure.message')}
+      style={styles.notice}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: {marginTop: spacing.md, marginHorizontal: spacing.md},
+});
