@@ -1,7 +1,8 @@
 import {getApps, initializeApp} from 'firebase-admin/app';
 import {getAuth} from 'firebase-admin/auth';
 import {getFirestore} from 'firebase-admin/firestore';
-import {getPortOffset, getPorts, LOOPBACK_HOST} from '../ports';
+import {getPortOffset} from '../portOffset';
+import {getPorts, LOOPBACK_HOST} from '../ports';
 import {EMULATOR_PROJECT_ID} from './emulatorProject';
 import {getOfflineEnvironment} from './startEmulators';
 

@@ -1,7 +1,8 @@
 import {randomUUID} from 'node:crypto';
 import {inMemoryPersistence} from 'firebase/auth';
 import {createFirebaseServices} from '../../src/services/firebase/firebaseServices';
-import {getPortOffset, getPorts} from '../ports';
+import {getPortOffset} from '../portOffset';
+import {getPorts} from '../ports';
 import {createEmulatorClient} from './emulatorProject';
 import {fetchLatestCode} from './inboxClient';
 

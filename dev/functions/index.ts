@@ -2,7 +2,8 @@ import {initializeApp} from 'firebase-admin/app';
 import {createAccountFunctions} from '../../functions/src/accountFunctions';
 import {createSmtpSender} from '../../functions/src/senders';
 import {DEFAULT_HOURLY_LIMITS} from '../../functions/src/signInCodes';
-import {getPortOffset, getPorts, LOOPBACK_HOST} from '../ports';
+import {getPortOffset} from '../portOffset';
+import {getPorts, LOOPBACK_HOST} from '../ports';
 import {createFakeSmsSender} from './fakeSmsSender';
 
 const ports = getPorts(getPortOffset());
@@ -19,3 +20,5 @@ export const {requestCode, verifyCode, deleteAccount} = createAccountFunctions({
   hourlyLimits: {...DEFAULT_HOURLY_LIMITS, perCaller: 10_000},
   getHashKey: () => 'development-hash-key',
 });
+
+export {purgeRun} from '../../functions/src/purgeRun';

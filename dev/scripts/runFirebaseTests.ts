@@ -1,7 +1,8 @@
 import {spawn} from 'node:child_process';
 import {once} from 'node:events';
 import {getOfflineEnvironment, startEmulators} from '../emulators/startEmulators';
-import {getPortOffset, getPorts} from '../ports';
+import {getPortOffset} from '../portOffset';
+import {getPorts} from '../ports';
 
 async function runFirebaseTests() {
   const portOffset = getPortOffset();

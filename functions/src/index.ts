@@ -17,3 +17,5 @@ export const {requestCode, verifyCode, deleteAccount} = createAccountFunctions({
   getHashKey: () => codeHashKey.value(),
   secrets: [codeHashKey, smtpUrl],
 });
+
+export {purgeRun} from './purgeRun';

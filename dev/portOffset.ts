@@ -1,0 +1,3 @@
+export function getPortOffset() {
+  return Number(process.env.INSTEP_PORT_OFFSET ?? 0);
+}
