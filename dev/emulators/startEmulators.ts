@@ -2,6 +2,7 @@ import {spawn, type ChildProcessWithoutNullStreams} from 'node:child_process';
 import {mkdtemp, rm} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import path from 'node:path';
+import {setTimeout} from 'node:timers';
 import {getPorts, LOOPBACK_HOST, type Ports} from '../ports';
 import {EMULATOR_PROJECT_ID} from './emulatorProject';
 import {prepareProject} from './prepareProject';
