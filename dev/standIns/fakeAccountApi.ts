@@ -13,7 +13,10 @@ export function getFakeUserId(address: string) {
   return `user-${address}`;
 }
 
-/** The SDK and the account functions in memory. Reuse the instance to keep its session. */
+/**
+ * The SDK and the account functions in memory. A new instance reports nothing about its session
+ * until one is set, so a test core that restarts with a new instance stays signed in.
+ */
 export function createFakeAccountApi() {
   const sessionChanges = createEmitter<string | null>();
   const attemptCounts = new Map<string, number>();
@@ -25,7 +28,7 @@ export function createFakeAccountApi() {
     isDeletionReplyLost: false,
     requestRefusal: null as RequestCodeResponse | null,
   };
-  let sessionUserId: string | null = null;
+  let sessionUserId: string | null | undefined;
   let isSessionRevoked = false;
 
   function assertReachable() {
@@ -69,7 +72,7 @@ export function createFakeAccountApi() {
         : {status: 'exhausted'};
     },
     subscribeToSession(listener) {
-      void Promise.resolve().then(() => listener(sessionUserId));
+      void Promise.resolve().then(() => sessionUserId !== undefined && listener(sessionUserId));
       return sessionChanges.subscribe(listener);
     },
     async refreshSession() {
@@ -81,7 +84,7 @@ export function createFakeAccountApi() {
     signOut: async () => setSession(null),
     async deleteAccount() {
       assertReachable();
-      if (sessionUserId === null) {
+      if (!sessionUserId) {
         throw new Error('functions/unauthenticated');
       }
       deletedUserIds.push(sessionUserId);
