@@ -2,7 +2,6 @@ import {spawn, type ChildProcessWithoutNullStreams} from 'node:child_process';
 import {mkdtemp, rm} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import path from 'node:path';
-import {setTimeout} from 'node:timers';
 import {getPorts, LOOPBACK_HOST, type Ports} from '../ports';
 import {EMULATOR_PROJECT_ID} from './emulatorProject';
 import {prepareProject} from './prepareProject';
@@ -43,10 +42,9 @@ function waitUntilReady(cli: ChildProcessWithoutNullStreams) {
     cli.stderr.on('data', readOutput);
     cli.on('error', error => reject(new Error(`Cannot run the Firebase CLI: ${error.message}`)));
     cli.on('exit', exitCode => rejectWithOutput(`The Firebase CLI exited with code ${exitCode}`));
-    setTimeout(
-      () => rejectWithOutput(`The emulators were not ready after ${START_TIMEOUT_MS} ms`),
-      START_TIMEOUT_MS,
-    ).unref();
+    AbortSignal.timeout(START_TIMEOUT_MS).addEventListener('abort', () =>
+      rejectWithOutput(`The emulators were not ready after ${START_TIMEOUT_MS} ms`),
+    );
   });
 }
 

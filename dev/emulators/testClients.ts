@@ -27,7 +27,10 @@ export async function createSignedInClient(email = createUniqueEmail()) {
   const client = createTestClient();
   const target = {channel: 'email', address: email} as const;
   await client.accountApi.requestCode(target);
-  const result = await client.accountApi.signInWithCode(target, await fetchLatestCode(ports, email));
+  const result = await client.accountApi.signInWithCode(
+    target,
+    await fetchLatestCode(ports, email),
+  );
   if (result.status !== 'signedIn') {
     throw new Error(`Sign-in of ${email} ended with status ${result.status}`);
   }

@@ -33,8 +33,7 @@ interface CodeStoreOptions {
 }
 
 type IssueResult =
-  | {status: 'issued'; code: string}
-  | {status: 'cooldown' | 'rateLimited'; retryAfterS: number};
+  {status: 'issued'; code: string} | {status: 'cooldown' | 'rateLimited'; retryAfterS: number};
 
 function generateCode() {
   return String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');

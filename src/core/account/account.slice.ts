@@ -6,7 +6,8 @@ import type {SignInTarget} from '../../domain/account/signInInput';
  * `deleting` (cloud data) and `deleted` (local data remains) are stored, so that the next launch
  * completes an interrupted operation.
  */
-export type AccountStatus = 'guest' | 'signedIn' | 'revoked' | 'signingOut' | 'deleting' | 'deleted';
+export type AccountStatus =
+  'guest' | 'signedIn' | 'revoked' | 'signingOut' | 'deleting' | 'deleted';
 
 export interface AccountState {
   /** The account whose data is shown. Null for a guest. */

@@ -15,7 +15,6 @@ export type RequestCodeResponse =
 
 /** `expired` also answers a code that was already used or never requested. */
 export type CodeRefusal =
-  | {status: 'wrong'; remainingAttemptCount: number}
-  | {status: 'expired' | 'exhausted'};
+  {status: 'wrong'; remainingAttemptCount: number} | {status: 'expired' | 'exhausted'};
 
 export type VerifyCodeResponse = {status: 'verified'; customToken: string} | CodeRefusal;

@@ -3,9 +3,7 @@ import type {CodeRefusal, RequestCodeResponse} from '../../domain/account/signIn
 import type {Unsubscribe} from '../../utils/emitter';
 
 export type SignInResult =
-  | {status: 'signedIn'; userId: string}
-  | {status: 'disabled'}
-  | CodeRefusal;
+  {status: 'signedIn'; userId: string} | {status: 'disabled'} | CodeRefusal;
 
 /** A refusal is a result. A method rejects only if the server is unreachable or fails. */
 export interface AccountApi {

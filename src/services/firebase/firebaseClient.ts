@@ -1,6 +1,6 @@
 import {initializeApp} from 'firebase/app';
 import {initializeAuth, type Persistence} from 'firebase/auth';
-import {getFirestore} from 'firebase/firestore/lite';
+import {getFirestore, setLogLevel} from 'firebase/firestore/lite';
 import {getFunctions} from 'firebase/functions';
 import type {FirebaseConfig} from './firebaseConfig';
 
@@ -10,6 +10,8 @@ export function createFirebaseClient(
   persistence: Persistence,
   appName?: string,
 ) {
+  // At its default level, Firestore logs the body of each failed request, which is personal data.
+  setLogLevel('error');
   const app = initializeApp(config, appName);
   return {
     auth: initializeAuth(app, {persistence}),
