@@ -167,7 +167,31 @@ service cloud.firestore {
     }
 
     match /feedback/{feedbackId} {
-      allow create: if canWrite(request.resource.data.userId);
+      function isValidFeedback(data) {
+        return hasFields(data, [
+            'userId', 'category', 'text', 'runId', 'hasScreenshot', 'platform', 'osVersion',
+            'deviceModel', 'appVersion', 'buildNumber', 'firmwareVersions', 'createdAt',
+            'receivedAt'])
+          && data.category in ['bug', 'suggestion', 'device']
+          // The app allows 1,000 code points, each of one or two UTF-16 code units.
+          && isText(data.text, 2000)
+          && data.text.size() >= 10
+          && (data.runId == null || isText(data.runId, 64))
+          && data.hasScreenshot is bool
+          && data.platform in ['ios', 'android']
+          && isText(data.osVersion, 100)
+          && isText(data.deviceModel, 100)
+          && isText(data.appVersion, 100)
+          && isText(data.buildNumber, 100)
+          && isText(data.firmwareVersions, 200)
+          && data.createdAt is timestamp
+          && data.receivedAt == request.time;
+      }
+
+      allow create: if canWrite(request.resource.data.userId)
+        && isValidFeedback(request.resource.data);
+      // A resend after a lost reply is refused; this read tells the app that the first arrived.
+      allow get: if isOwner(resource.data.userId);
     }
   }
 }

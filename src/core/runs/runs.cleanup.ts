@@ -1,4 +1,3 @@
-import type {Run} from '../../domain/runs/run';
 import type {CoreContext} from '../core';
 import {listChunkKeys} from './chunkStore';
 import {cleanupsFinished} from './runs.slice';
@@ -16,7 +15,7 @@ export async function saveAndCleanUpRuns(context: CoreContext) {
   if (runs.length > 0) {
     await Promise.all([
       storage.removeMany(runs.flatMap(listChunkKeys)),
-      summaryStore.removeSummaries(runs as Run[]),
+      summaryStore.removeSummaries(runs),
     ]);
     dispatch(cleanupsFinished(runs.map(run => run.id)));
   }

@@ -48,7 +48,9 @@ export function createSyncEngine(context: CoreContext): SyncEngine {
   let activePasses: Promise<void> | null = null;
 
   function trackTask(task: Promise<void>) {
-    const settledTask = task.catch(() => undefined).then(() => activeTasks.delete(settledTask));
+    const settledTask: Promise<unknown> = task
+      .catch(() => undefined)
+      .then(() => activeTasks.delete(settledTask));
     activeTasks.add(settledTask);
     return task;
   }
