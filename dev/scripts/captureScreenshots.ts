@@ -1,0 +1,18 @@
+import {runPlaywright} from './runPlaywright';
+import {runScript} from './runScript';
+
+const QUICK_FLAG = '--quick';
+const args = process.argv.slice(2);
+
+if (args.includes(QUICK_FLAG)) {
+  process.env.SCREENSHOT_SIZES ??= 'large';
+  process.env.SCREENSHOT_UNITS ??= 'km';
+}
+
+runScript(manageService =>
+  runPlaywright(
+    manageService,
+    'screenshots',
+    args.filter(arg => arg !== QUICK_FLAG),
+  ),
+);

@@ -1,0 +1,4 @@
+import {runPlaywright} from './runPlaywright';
+import {runScript} from './runScript';
+
+runScript(manageService => runPlaywright(manageService, 'e2e', process.argv.slice(2)));

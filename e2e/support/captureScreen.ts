@@ -1,0 +1,110 @@
+import path from 'node:path';
+import {expect, type Page} from '@playwright/test';
+import type axeCore from 'axe-core';
+import {PROJECT_DIRECTORY} from '../../dev/scripts/processes';
+import type {Units} from '../../src/domain/units';
+import type {AppDriver} from './appDriver';
+
+export const VIEWPORTS = {large: {width: 390, height: 844}, small: {width: 320, height: 568}};
+type Size = keyof typeof VIEWPORTS;
+
+const MAX_FULL_HEIGHT_PX = 7500;
+const MIN_OVERFLOW_PX = 8;
+const SETTLE_DURATION_MS = 350;
+
+export interface CaptureOptions {
+  sizes?: Size[];
+  /** Pass `['km']` for a screen that shows no distance or pace. */
+  units?: Units[];
+  /** False skips the extra picture of a scrolling screen's whole length. */
+  isFullLength?: boolean;
+}
+
+/** Keeps the values that the comma-separated environment variable lists, if it is set. */
+function filterByVariable<Value extends string>(values: Value[], variableName: string) {
+  const listed = values.filter(value => process.env[variableName]?.split(',').includes(value));
+  return listed.length > 0 ? listed : values;
+}
+
+/** Layout callbacks and JavaScript-driven transitions expose no completion event. */
+function waitForLayout(page: Page) {
+  return page.waitForTimeout(SETTLE_DURATION_MS);
+}
+
+/** How much the topmost vertical scroll view hides. */
+function measureOverflowPx(page: Page) {
+  return page.evaluate(() => {
+    const overflows = [...document.querySelectorAll('div')]
+      .filter(element => element.scrollHeight > element.clientHeight)
+      .filter(element => /auto|scroll/.test(getComputedStyle(element).overflowY))
+      .filter(element => {
+        const {x, y, width, height} = element.getBoundingClientRect();
+        return element.contains(document.elementFromPoint(x + width / 2, y + height / 2));
+      })
+      .map(element => element.scrollHeight - element.clientHeight);
+    return Math.max(0, ...overflows);
+  });
+}
+
+async function listAccessibilityViolations(page: Page) {
+  if (!(await page.evaluate(() => 'axe' in window))) {
+    await page.addScriptTag({path: require.resolve('axe-core/axe.min.js')});
+  }
+  return page.evaluate(async () => {
+    const {axe} = window as unknown as {axe: typeof axeCore};
+    const {violations} = await axe.run({
+      resultTypes: ['violations'],
+      // A phone scrolls by touch and by screen reader gestures, without keyboard focus.
+      rules: {'scrollable-region-focusable': {enabled: false}},
+    });
+    return violations
+      .filter(({impact}) => impact === 'serious' || impact === 'critical')
+      .flatMap(({id, nodes}) =>
+        nodes.map(node => `${id}: ${node.failureSummary} ${node.html.slice(0, 240)}`),
+      );
+  });
+}
+
+async function saveFullLength(page: Page, size: Size, filePath: string) {
+  const overflowPx = await measureOverflowPx(page);
+  if (overflowPx >= MIN_OVERFLOW_PX) {
+    const {width, height} = VIEWPORTS[size];
+    await page.setViewportSize({width, height: Math.min(height + overflowPx, MAX_FULL_HEIGHT_PX)});
+    await waitForLayout(page);
+    await page.screenshot({path: filePath});
+  }
+}
+
+/** Writes screenshots/<name>-<size>-<units>[-full].png, then restores the size and the units. */
+export async function captureScreen(app: AppDriver, name: string, options: CaptureOptions = {}) {
+  const {page} = app;
+  const sizes = filterByVariable(options.sizes ?? ['large', 'small'], 'SCREENSHOT_SIZES');
+  const unitsList = filterByVariable(options.units ?? ['km', 'mi'], 'SCREENSHOT_UNITS');
+  const initialViewport = page.viewportSize() ?? VIEWPORTS.large;
+  const initialUnits = await page.evaluate(() => window.instep.core.getState().profile.units);
+  let currentUnits = initialUnits;
+
+  async function showUnits(units: Units) {
+    if (units !== currentUnits) {
+      currentUnits = units;
+      await app.setUnits(units);
+    }
+  }
+
+  for (const units of unitsList) {
+    await showUnits(units);
+    for (const size of sizes) {
+      const pathPrefix = path.join(PROJECT_DIRECTORY, 'screenshots', `${name}-${size}-${units}`);
+      await page.setViewportSize(VIEWPORTS[size]);
+      await waitForLayout(page);
+      await page.screenshot({path: `${pathPrefix}.png`});
+      if (options.isFullLength ?? true) {
+        await saveFullLength(page, size, `${pathPrefix}-full.png`);
+      }
+    }
+  }
+  await showUnits(initialUnits);
+  await page.setViewportSize(initialViewport);
+  await waitForLayout(page);
+  expect.soft(await listAccessibilityViolations(page), `accessibility of ${name}`).toEqual([]);
+}

@@ -1,0 +1,30 @@
+import {defineConfig} from '@playwright/test';
+import {getPorts} from './dev/ports';
+import {getChromiumLaunchOptions} from './dev/scripts/chromium';
+import {getPreviewUrl} from './dev/scripts/previewServer';
+import {VIEWPORTS} from './e2e/support/captureScreen';
+
+// `npm run test:e2e` and `npm run screenshots` start the servers and set the port offset.
+const ports = getPorts(Number(process.env.INSTEP_PORT_OFFSET ?? 0));
+
+export default defineConfig({
+  testDir: 'e2e',
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  workers: 1,
+  timeout: 120_000,
+  expect: {timeout: 15_000},
+  use: {
+    baseURL: getPreviewUrl(ports.preview),
+    launchOptions: getChromiumLaunchOptions(),
+    viewport: VIEWPORTS.large,
+    locale: 'en-US',
+    timezoneId: 'UTC',
+    actionTimeout: 20_000,
+    screenshot: 'only-on-failure',
+  },
+  projects: [
+    {name: 'e2e', testIgnore: '**/e2e/screenshots/**'},
+    {name: 'screenshots', testDir: 'e2e/screenshots', timeout: 600_000, use: {deviceScaleFactor: 2}},
+  ],
+});
