@@ -1,11 +1,11 @@
 import {defineConfig} from '@playwright/test';
-import {getPorts} from './dev/ports';
+import {getPortOffset, getPorts} from './dev/ports';
 import {getChromiumLaunchOptions} from './dev/scripts/chromium';
 import {getPreviewUrl} from './dev/scripts/previewServer';
 import {VIEWPORTS} from './e2e/support/captureScreen';
 
 // `npm run test:e2e` and `npm run screenshots` start the servers and set the port offset.
-const ports = getPorts(Number(process.env.INSTEP_PORT_OFFSET ?? 0));
+const ports = getPorts(getPortOffset());
 
 export default defineConfig({
   testDir: 'e2e',
@@ -25,6 +25,11 @@ export default defineConfig({
   },
   projects: [
     {name: 'e2e', testIgnore: '**/e2e/screenshots/**'},
-    {name: 'screenshots', testDir: 'e2e/screenshots', timeout: 600_000, use: {deviceScaleFactor: 2}},
+    {
+      name: 'screenshots',
+      testDir: 'e2e/screenshots',
+      timeout: 600_000,
+      use: {deviceScaleFactor: 2},
+    },
   ],
 });

@@ -61,7 +61,7 @@ export function Slider({label, value, onChange, formatValue, ...range}: SliderPr
 
 /** `options` maps each value to its label. */
 export function Choice<Value extends string>(
-  props: ControlProps<Value> & {options: Record<Value, string>},
+  props: ControlProps<NoInfer<Value>> & {options: Record<Value, string>},
 ) {
   return (
     <div className="control" role="group" aria-label={props.label}>

@@ -1,15 +1,15 @@
+import {browserLocalPersistence} from 'firebase/auth';
 import {createCore} from '../../src/core/createCore';
 import {profileEdited, type Profile} from '../../src/core/profile/profile.slice';
 import {settingsChanged, type Settings} from '../../src/core/settings/settings.slice';
 import type {PodSide} from '../../src/domain/pods/pod';
+import {createFirebaseServices} from '../../src/services/firebase/firebaseServices';
 import type {Services} from '../../src/services/services';
+import {createEmulatorClient} from '../emulators/emulatorProject';
 import {getPorts} from '../ports';
 import {createSampleData} from '../sampleData/sampleData';
 import {SIMULATED_PODS, type SimulatedPodKey} from '../simulator/simulator';
-import {createFakeAccountApi} from '../standIns/fakeAccountApi';
-import {createFakeFeedbackApi} from '../standIns/fakeFeedbackApi';
 import {createFakePushGateway} from '../standIns/fakePushGateway';
-import {createFakeSyncApi} from '../standIns/fakeSyncApi';
 import {createEnvironment} from './environment';
 import {createPreviewMediaServices} from './previewMediaServices';
 
@@ -20,9 +20,7 @@ export function createPreview() {
   const ports = getPorts(INSTEP_PORT_OFFSET);
   const services = {
     ...deviceServices,
-    accountApi: createFakeAccountApi(),
-    feedbackApi: createFakeFeedbackApi(),
-    syncApi: createFakeSyncApi(),
+    ...createFirebaseServices(createEmulatorClient({ports, persistence: browserLocalPersistence})),
     createUuid: (): string => crypto.randomUUID(),
     media: createPreviewMediaServices(clock),
     push: createFakePushGateway(),
@@ -48,7 +46,10 @@ export function createPreview() {
     },
     async pairPod(key: SimulatedPodKey, side: PodSide = SIMULATED_PODS[key].side) {
       const {id, name} = SIMULATED_PODS[key];
-      await core.podLink.pairPod({id, name, side});
+      const result = await core.podLink.pairPod({id, name, side});
+      if (!core.getState().pods.paired.some(pod => pod.id === id)) {
+        throw new Error(`Pairing ${id} as ${side} ended with result ${result}`);
+      }
     },
     changeSettings(changes: Partial<Settings>) {
       core.dispatch(settingsChanged(changes));

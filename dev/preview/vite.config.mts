@@ -1,14 +1,13 @@
 import {fileURLToPath} from 'node:url';
 import react from '@vitejs/plugin-react';
 import {defineConfig} from 'vite';
-import {getPorts, LOOPBACK_HOST} from '../ports.ts';
 
 const EXTENSIONS = ['.tsx', '.ts', '.jsx', '.js', '.mjs'];
 const extensions = [...EXTENSIONS.map(extension => `.web${extension}`), ...EXTENSIONS, '.json'];
 // Several React Native libraries publish JSX in .js files.
 const moduleTypes = {'.js': 'jsx'} as const;
+// dev/scripts/previewServer.ts passes the host and the port.
 const portOffset = Number(process.env.INSTEP_PORT_OFFSET ?? 0);
-const address = {host: LOOPBACK_HOST, port: getPorts(portOffset).preview, strictPort: true};
 
 function resolvePath(relativePath: string) {
   return fileURLToPath(new URL(relativePath, import.meta.url));
@@ -27,8 +26,6 @@ export default defineConfig(({command}) => ({
   },
   resolve: {alias: [{find: /^react-native$/, replacement: 'react-native-web'}], extensions},
   optimizeDeps: {rolldownOptions: {moduleTypes, resolve: {extensions}}},
-  server: address,
-  preview: address,
   build: {
     outDir: resolvePath(`../../.cache/preview-${portOffset}`),
     emptyOutDir: true,

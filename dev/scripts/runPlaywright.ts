@@ -1,13 +1,29 @@
 import {getChromiumLaunchOptions} from './chromium';
+import {startEmulatorService} from './emulatorService';
 import {startPreviewBuildServer} from './previewServer';
-import {runTool} from './processes';
+import {readToolOutput, runTool} from './processes';
 import type {ManageService} from './runScript';
 import {switchToTestPorts} from './testPorts';
 
-/** Runs one Playwright project with the servers that the selected tests need. */
+/** Matches the tag `@firebase` in Playwright's JSON report. */
+const FIREBASE_TAG_PATTERN = /"tags": \[[^\]]*"@?firebase"/;
+
+/** Runs one Playwright project. Starts the emulators only if a selected test is tagged @firebase. */
 export async function runPlaywright(manageService: ManageService, project: string, args: string[]) {
   getChromiumLaunchOptions();
-  const {ports} = switchToTestPorts();
-  await manageService(startPreviewBuildServer(ports.preview));
-  await runTool('playwright', ['test', `--project=${project}`, ...args]);
+  const {portOffset, ports} = switchToTestPorts();
+  const testArgs = ['test', `--project=${project}`, ...args];
+
+  async function startEmulatorsIfNeeded() {
+    const testList = await readToolOutput('playwright', [...testArgs, '--list', '--reporter=json']);
+    if (FIREBASE_TAG_PATTERN.test(testList)) {
+      await manageService(startEmulatorService({portOffset}));
+    }
+  }
+
+  await Promise.all([
+    manageService(startPreviewBuildServer(ports.preview)),
+    startEmulatorsIfNeeded(),
+  ]);
+  await runTool('playwright', testArgs);
 }

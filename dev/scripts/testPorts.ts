@@ -1,4 +1,5 @@
-import {getPorts} from '../ports';
+import {getOfflineEnvironment} from '../emulators/startEmulators';
+import {getPortOffset, getPorts} from '../ports';
 
 const TEST_PORT_SHIFT = 10_000;
 
@@ -7,7 +8,9 @@ const TEST_PORT_SHIFT = 10_000;
  * once, before anything starts.
  */
 export function switchToTestPorts() {
-  const portOffset = Number(process.env.INSTEP_PORT_OFFSET ?? 0) + TEST_PORT_SHIFT;
+  const portOffset = getPortOffset() + TEST_PORT_SHIFT;
   process.env.INSTEP_PORT_OFFSET = String(portOffset);
-  return {portOffset, ports: getPorts(portOffset)};
+  const ports = getPorts(portOffset);
+  Object.assign(process.env, getOfflineEnvironment(ports));
+  return {portOffset, ports};
 }

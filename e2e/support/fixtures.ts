@@ -29,9 +29,7 @@ export const test = baseTest.extend<Fixtures>({
       }
       watchConsole(context);
       await provide(watchConsole);
-      const unexpectedProblems = problems.filter(
-        problem => !allowedConsolePattern?.test(problem),
-      );
+      const unexpectedProblems = problems.filter(problem => !allowedConsolePattern?.test(problem));
       expect(unexpectedProblems, 'console errors and warnings').toEqual([]);
     },
     {auto: true},
