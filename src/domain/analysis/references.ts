@@ -1,0 +1,32 @@
+import type {Metric} from '../summary/summary';
+
+export type PercentileZone = 'lowest' | 'low' | 'typical' | 'high' | 'highest';
+export type FootStrike = 'forefoot' | 'midfoot' | 'rearfoot';
+
+/** Zone i lies between boundaries i − 1 and i; the first and last zone are open-ended. */
+export interface Reference {
+  source: 'garmin' | 'footStrike';
+  boundaries: readonly number[];
+  zones: readonly (PercentileZone | FootStrike)[];
+}
+
+/** `boundaries` are the 5th, 30th, 70th and 95th percentile of the value. */
+function createGarminReference(boundaries: number[]): Reference {
+  return {source: 'garmin', boundaries, zones: ['lowest', 'low', 'typical', 'high', 'highest']};
+}
+
+/** Only metrics with a published reference; the sources are in docs/metrics.md. */
+export const REFERENCES: Partial<Record<Metric, Reference>> = {
+  cadenceSpm: createGarminReference([153, 164, 174, 183]),
+  contactMs: createGarminReference([218, 248, 277, 308]),
+  vertOscCm: createGarminReference([6.4, 8.1, 9.7, 11.5]),
+  verticalRatioPct: createGarminReference([6.1, 7.4, 8.6, 10.1]),
+  pitchDeg: {source: 'footStrike', boundaries: [-1, 8], zones: ['forefoot', 'midfoot', 'rearfoot']},
+};
+
+/** A value on a boundary belongs to the zone nearer the middle. */
+export function getZoneIndex({boundaries}: Reference, value: number) {
+  return boundaries.filter((boundary, index) =>
+    index < boundaries.length / 2 ? value >= boundary : value > boundary,
+  ).length;
+}
