@@ -97,14 +97,25 @@ export const podsSlice = createSlice({
         storeCalibration(state, pod, wallTimeMs);
       }
     },
-    /** Last write wins on `updatedAt`. */
+    /** Last write wins on `updatedAt`. On a tie the cloud wins, so that all phones agree. */
     remoteCalibrationsMerged(state, action: PayloadAction<PodCalibration[]>) {
       for (const remote of action.payload) {
-        if (remote.updatedAt > (state.calibrations[remote.serialNumber]?.updatedAt ?? -1)) {
+        const local = state.calibrations[remote.serialNumber];
+        if (!local) {
           state.calibrations[remote.serialNumber] = remote;
+        } else if (remote.updatedAt >= local.updatedAt) {
+          Object.assign(local, remote);
         }
       }
       state.paired.forEach(pod => applyStoredCalibration(state, pod));
+    },
+    /** For sign-out: the paired pods keep their factors. */
+    unpairedCalibrationsRemoved(state) {
+      state.calibrations = Object.fromEntries(
+        Object.entries(state.calibrations).filter(([serialNumber]) =>
+          state.paired.some(pod => pod.serialNumber === serialNumber),
+        ),
+      );
     },
     /** For account deletion: also returns the paired pods to the factor 1.0. */
     calibrationsCleared(state) {
@@ -125,6 +136,7 @@ export const {
   podDetailsRead,
   podCalibrated,
   remoteCalibrationsMerged,
+  unpairedCalibrationsRemoved,
   calibrationsCleared,
 } = podsSlice.actions;
 export const {selectPairedPods} = podsSlice.selectors;
