@@ -1,5 +1,6 @@
 import {defineConfig} from '@playwright/test';
-import {getPortOffset, getPorts} from './dev/ports';
+import {getPortOffset} from './dev/portOffset';
+import {getPorts} from './dev/ports';
 import {getChromiumLaunchOptions} from './dev/scripts/chromium';
 import {getPreviewUrl} from './dev/scripts/previewServer';
 import {VIEWPORTS} from './e2e/support/captureScreen';

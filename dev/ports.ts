@@ -15,7 +15,3 @@ export function getPorts(offset: number) {
 }
 
 export type Ports = ReturnType<typeof getPorts>;
-
-export function getPortOffset() {
-  return Number(process.env.INSTEP_PORT_OFFSET ?? 0);
-}

@@ -1,5 +1,6 @@
 import {getOfflineEnvironment} from '../emulators/startEmulators';
-import {getPortOffset, getPorts} from '../ports';
+import {getPortOffset} from '../portOffset';
+import {getPorts} from '../ports';
 
 const TEST_PORT_SHIFT = 10_000;
 
