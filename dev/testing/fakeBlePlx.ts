@@ -16,7 +16,11 @@ interface ScannedDevice {
 }
 
 const DEFAULT_MTU = 23;
-const BleErrorCode = {OperationCancelled: 2, DeviceDisconnected: 201, LocationServicesDisabled: 601};
+const BleErrorCode = {
+  OperationCancelled: 2,
+  DeviceDisconnected: 201,
+  LocationServicesDisabled: 601,
+};
 
 function createBleError(errorCode: number) {
   return Object.assign(new Error(`BleError ${errorCode}`), {errorCode});
