@@ -17,7 +17,7 @@ export function createTestServices(clock = createSimulatedClock()) {
     clock,
     storage: createMemoryStorage(),
     bluetooth: createSimulatedBluetooth(clock.startNativeTimer),
-    media: createFakeMediaServices(),
+    media: createFakeMediaServices(clock),
     accountApi: createFakeAccountApi(),
     feedbackApi: createFakeFeedbackApi(),
     syncApi: createFakeSyncApi(),

@@ -9,6 +9,7 @@ import {createStore} from './createStore';
 import {startFeedbackListeners} from './feedback/feedback.listeners';
 import {createPodLink} from './pods/podLink';
 import {startPushListeners} from './push/push.listeners';
+import {startRecordingListeners} from './recording/recording.listeners';
 import {createRecordingController} from './recording/recordingController';
 import {createSyncEngine} from './sync/syncEngine';
 
@@ -22,11 +23,10 @@ export function createCore(services: Services): Core {
 
   async function restoreData(archiveUnreadable: boolean) {
     try {
-      const isRehydrated = await rehydrateStore(archiveUnreadable);
-      if (isRehydrated) {
-        await core.recording.restoreRun();
-      }
-      return isRehydrated;
+      return (
+        (await rehydrateStore(archiveUnreadable)) &&
+        (await core.recording.restoreRun(archiveUnreadable))
+      );
     } catch (error) {
       services.crashReporter.recordError(error, 'launch');
       return false;
@@ -44,6 +44,7 @@ export function createCore(services: Services): Core {
     }
     startAppListeners(context);
     podLink.start();
+    startRecordingListeners(core);
     startAccountListeners(core);
     core.syncEngine.start();
     startFeedbackListeners(core);

@@ -6,6 +6,7 @@ import type {AppDispatch, Core, CoreContext} from './core';
 import {createRootReducer, type RootState} from './rootReducer';
 import {createChunkStore} from './runs/chunkStore';
 import {createSummaryStore} from './runs/summaryStore';
+import {removeArchivedRows} from './storage/archive';
 import {createPersistence} from './storage/persistence';
 import {serializeStorage} from './storage/serializedStorage';
 
@@ -78,7 +79,7 @@ export function createStore(services: Services, extraArgument: Core) {
       await persistor?.flush();
       await persistence.flushValues();
     },
-    removeArchivedState: persistence.removeArchivedSlices,
+    removeArchivedState: () => removeArchivedRows(storage),
   };
   return {store, context, rehydrateStore};
 }

@@ -8,9 +8,14 @@ export function selectIsRunTooShort({recording}: RootState) {
   return !!figures && (figures.durationS < MIN_DURATION_S || figures.distanceM < MIN_DISTANCE_M);
 }
 
-export function selectIsReconnecting({recording, podStatus}: RootState) {
+/** Counts the active run's pods only. */
+export function selectConnectedPodCount({recording, podStatus}: RootState) {
   const pods = recording.activeRun?.pods ?? [];
-  return pods.some(pod => podStatus.statuses[pod.id]?.connection !== 'connected');
+  return pods.filter(pod => podStatus.statuses[pod.id]?.connection === 'connected').length;
+}
+
+export function selectIsReconnecting(state: RootState) {
+  return selectConnectedPodCount(state) < (state.recording.activeRun?.pods.length ?? 0);
 }
 
 export function selectIsLocationLost({recording}: RootState) {

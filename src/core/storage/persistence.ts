@@ -8,11 +8,11 @@ import {
 } from 'redux-persist';
 import type {Services} from '../../services/services';
 import type {KeyValueStorage} from '../../services/storage/storage';
+import {archiveRows} from './archive';
 import {createRowStorage} from './rowStorage';
 import {createStateWriter} from './stateWriter';
 
 const KEY_PREFIX = 'state/';
-const UNREADABLE_KEY_PREFIX = 'unreadable/';
 
 export interface SliceFormat {
   version: number;
@@ -91,27 +91,11 @@ export function createPersistence(options: PersistenceOptions) {
     return unreadableKeys;
   }
 
-  /** Moves a slice's rows to keys that are never written again, so that it reads as empty. */
-  async function archiveSlice(key: string) {
-    const sliceKey = KEY_PREFIX + key;
-    const rowKeys = (await storage.getAllKeys()).filter(
-      rowKey => rowKey === sliceKey || rowKey.startsWith(`${sliceKey}/`),
-    );
-    const archivePrefix = `${UNREADABLE_KEY_PREFIX}${services.clock.getWallTimeMs()}/`;
-    const rows = Object.entries(await storage.getMany(rowKeys));
-    await storage.setMany(
-      Object.fromEntries(rows.map(([rowKey, row]) => [archivePrefix + rowKey, row ?? ''])),
-    );
-    await storage.removeMany(rowKeys);
+  function archiveSlice(key: string) {
+    return archiveRows(storage, KEY_PREFIX + key, services.clock.getWallTimeMs());
   }
 
-  /** Account deletion removes archived slices too, since they may hold the user's data. */
-  async function removeArchivedSlices() {
-    const keys = await storage.getAllKeys();
-    await storage.removeMany(keys.filter(key => key.startsWith(UNREADABLE_KEY_PREFIX)));
-  }
-
-  return {persistSlice, readSlices, archiveSlice, removeArchivedSlices, flushValues};
+  return {persistSlice, readSlices, archiveSlice, flushValues};
 }
 
 export type Persistence = ReturnType<typeof createPersistence>;

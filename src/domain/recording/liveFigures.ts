@@ -1,3 +1,4 @@
+import type {PaceStatus} from '../workouts/paceStatus';
 import type {PlannedStep} from '../workouts/workout';
 
 export interface LapFigures {
@@ -18,7 +19,7 @@ export interface StepProgress {
   /** From 0 to 1; null for a step that ends by the Lap button. */
   completedFraction: number | null;
   /** Null without a target or a current pace. */
-  paceStatus: 'tooFast' | 'inRange' | 'tooSlow' | null;
+  paceStatus: PaceStatus | null;
 }
 
 /** Current readings, both feet combined. Each is null after 3 s without a packet. */

@@ -10,6 +10,7 @@ import {home} from './home';
 import {liveRun} from './liveRun';
 import {metrics} from './metrics';
 import {profile} from './profile';
+import {recording} from './recording';
 import {runDetail} from './runDetail';
 import {share} from './share';
 import {sync} from './sync';
@@ -30,6 +31,7 @@ export const en = {
   liveRun,
   metrics,
   profile,
+  recording,
   runDetail,
   share,
   sync,

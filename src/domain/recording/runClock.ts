@@ -1,0 +1,72 @@
+import {MAX_RUN_DURATION_S} from '../runs/run';
+
+/** Differences below this are timer resolution, not sleep. */
+const MIN_SLEEP_S = 0.05;
+/** A packet this much earlier than the restored clock shows that the wall clock was set. */
+const MIN_REWIND_S = 2;
+/** How long after a disagreement the pods may still correct the clock. */
+const CORRECTION_PERIOD_MS = 10_000;
+
+export interface Instant {
+  monotonicMs: number;
+  wallMs: number;
+}
+
+/**
+ * Seconds since Start, pauses included. It follows the monotonic clock, which may stand still while
+ * the phone sleeps. The wall clock counts sleep but can be set, so where it runs ahead, the
+ * difference is only an allowance that a pod's uptime has to confirm.
+ */
+export interface RunClock {
+  elapsedS: number;
+  instant: Instant;
+  maxAdvanceS: number;
+  maxRewindS: number;
+  disagreementAtMs: number;
+}
+
+export function createRunClock(instant: Instant): RunClock {
+  return {elapsedS: 0, instant, maxAdvanceS: 0, maxRewindS: 0, disagreementAtMs: 0};
+}
+
+export function advanceClock(clock: RunClock, instant: Instant) {
+  const monotonicIntervalS = (instant.monotonicMs - clock.instant.monotonicMs) / 1000;
+  const wallLeadS = (instant.wallMs - clock.instant.wallMs) / 1000 - monotonicIntervalS;
+  clock.elapsedS += monotonicIntervalS;
+  clock.instant = instant;
+  if (wallLeadS > MIN_SLEEP_S) {
+    clock.maxAdvanceS += wallLeadS;
+    clock.disagreementAtMs = instant.monotonicMs;
+  }
+}
+
+/** Continues in a new process, where only the wall clock spans the gap. Returns the gap. */
+export function restoreClock(clock: RunClock, instant: Instant) {
+  const gapS = Math.max(0, (instant.wallMs - clock.instant.wallMs) / 1000);
+  clock.elapsedS += gapS;
+  clock.instant = instant;
+  clock.maxAdvanceS = MAX_RUN_DURATION_S;
+  clock.maxRewindS = gapS;
+  clock.disagreementAtMs = instant.monotonicMs;
+  return gapS;
+}
+
+/** Forbids a rewind, because something has been recorded at the current time. */
+export function commitClock(clock: RunClock) {
+  clock.maxRewindS = 0;
+}
+
+/** Moves the clock, within its allowances, to `podTimeS`: a packet's time by the pod's uptime. */
+export function correctClock(clock: RunClock, podTimeS: number) {
+  const errorS = podTimeS - clock.elapsedS;
+  if (errorS > 0) {
+    const advanceS = Math.min(errorS, clock.maxAdvanceS);
+    clock.elapsedS += advanceS;
+    clock.maxAdvanceS -= advanceS;
+  } else if (errorS < -MIN_REWIND_S) {
+    clock.elapsedS -= Math.min(-errorS, clock.maxRewindS);
+  }
+  if (clock.instant.monotonicMs - clock.disagreementAtMs > CORRECTION_PERIOD_MS) {
+    clock.maxAdvanceS = 0;
+  }
+}
