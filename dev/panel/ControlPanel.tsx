@@ -8,6 +8,7 @@ const LEADING_SECTION_NAMES = [
   'SampleDataSection',
   'SimulatedPodsSection',
   'PhoneSection',
+  'PermissionsSection',
   'OutputSection',
 ];
 

@@ -3,6 +3,13 @@ import {startEmulators, type EmulatorOptions} from '../emulators/startEmulators'
 import {getPorts} from '../ports';
 import {assertPortsFree, findExecutable, type Service} from './processes';
 
+/** The tests share one set of emulators, so they run one file at a time. */
+export const FIREBASE_JEST_ARGS = [
+  '--selectProjects=firebase',
+  '--runInBand',
+  '--testTimeout=60000',
+];
+
 const PREREQUISITES = {
   java: 'Java was not found on PATH: install Java 11 or newer for the Firestore emulator.',
   firebase: 'The Firebase CLI was not found on PATH: run `npm install -g firebase-tools@14`.',

@@ -79,9 +79,10 @@ export async function startServerTool(
   args: string[],
   port: number,
   stdout: 'inherit' | 'ignore' = 'inherit',
-): Promise<Service> {
+) {
   await assertPortsFree({[toolName]: port});
   const child = spawnTool(toolName, args, stdout);
+  const exit = new Promise(resolve => child.on('exit', resolve));
   const deadlineMs = Date.now() + START_TIMEOUT_MS;
   while (!(await isPortListening(port))) {
     if (hasExited(child) || Date.now() > deadlineMs) {
@@ -91,11 +92,10 @@ export async function startServerTool(
     await waitForTimeout(POLL_INTERVAL_MS);
   }
   return {
+    waitForExit: () => exit,
     async stop() {
-      if (!hasExited(child)) {
-        child.kill();
-        await once(child, 'exit');
-      }
+      child.kill();
+      await exit;
     },
   };
 }
