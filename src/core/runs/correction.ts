@@ -1,7 +1,6 @@
 import type {Run} from '../../domain/runs/run';
 import type {AppThunk} from '../core';
 import {settingsChanged} from '../settings/settings.slice';
-import type {RunChanges} from './runs.slice';
 import {editRun} from './runs.thunks';
 
 const MIN_DISTANCE_SCALE = 0.85;
@@ -28,16 +27,6 @@ export function getDistanceScale(run: Run, treadmillDistanceM: number) {
   return scale >= MIN_DISTANCE_SCALE && scale <= MAX_DISTANCE_SCALE ? scale : null;
 }
 
-export function getScaledFigures(run: Run, distanceScale: number) {
-  const ratio = distanceScale / run.distanceScale;
-  return {
-    distanceScale,
-    distanceM: run.distanceM * ratio,
-    avgPaceSPerKm: run.avgPaceSPerKm === null ? null : run.avgPaceSPerKm / ratio,
-    avgStrideM: run.avgStrideM === null ? null : run.avgStrideM * ratio,
-  } satisfies RunChanges;
-}
-
 /** True if new treadmill runs start with this run's correction. */
 export function isCorrectionRemembered(run: Run, treadmillScale: number) {
   return run.distanceScale !== 1 && run.distanceScale === treadmillScale;
@@ -45,20 +34,23 @@ export function isCorrectionRemembered(run: Run, treadmillScale: number) {
 
 /**
  * Sets the run's `distanceScale`. With `shouldRemember`, later treadmill runs start with it;
- * without, they stop using the scale that this run had.
+ * without, they stop using the scale that this run had. Rejects if the run's samples cannot be
+ * downloaded or the change cannot be stored.
  */
 export function correctRun(
   run: Run,
   distanceScale: number,
   {shouldRemember}: {shouldRemember: boolean},
 ): AppThunk<Promise<void>> {
-  return (dispatch, getState) => {
+  return async (dispatch, getState, {summaryStore, syncEngine}) => {
+    await syncEngine.downloadRun(run.id);
+    const changes = await summaryStore.rescaleRun({...run, isDownloaded: true}, distanceScale);
     if (shouldRemember) {
       dispatch(settingsChanged({treadmillScale: distanceScale}));
     } else if (isCorrectionRemembered(run, getState().settings.treadmillScale)) {
       dispatch(settingsChanged({treadmillScale: 1}));
     }
-    return dispatch(editRun(run.id, getScaledFigures(run, distanceScale)));
+    await dispatch(editRun(run.id, changes));
   };
 }
 

@@ -10,7 +10,7 @@ export interface HistoryMonth {
   runs: Run[];
 }
 
-function getMonthIndex({startedAt, utcOffsetMin}: Run) {
+export function getMonthIndex({startedAt, utcOffsetMin}: Pick<Run, 'startedAt' | 'utcOffsetMin'>) {
   const localStart = new Date(startedAt + utcOffsetMin * 60_000);
   return localStart.getUTCFullYear() * 12 + localStart.getUTCMonth();
 }
