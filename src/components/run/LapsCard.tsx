@@ -14,7 +14,7 @@ import {TableCard, TableCell, TableHeading} from './TableCard';
 
 function getLapName({step}: Lap, index: number) {
   return step
-    ? i18n.t(`runDetail.laps.steps.${step.kind}`, {number: step.repetition?.number})
+    ? i18n.t(`runDetail.laps.steps.${step.kind}`, {number: step.repetition?.number ?? 1})
     : i18n.t('runDetail.laps.numbered', {number: index + 1});
 }
 

@@ -106,7 +106,7 @@ function BlockCard({comparison}: {comparison: RepetitionComparison}) {
       title={t('runDetail.repetitions.title')}
       accessory={`${describePlan(comparison, units)} · ${t('runDetail.chart.average')} ${average}`}>
       <RepetitionBars repetitions={repetitions} units={units} />
-      {step.targetPace && (
+      {step.targetPace && inTargetCount !== null && (
         <View style={styles.target}>
           <Text variant="caption" color="textSecondary">
             {t('runDetail.repetitions.target', {
