@@ -2,7 +2,7 @@ import {MIN_MOVING_SPEED_MPS} from '../gait/gaitFields';
 
 type Value = number | null;
 
-const MAX_BALANCED_DIFFERENCE_PCT = 3;
+export const MAX_BALANCED_DIFFERENCE_PCT = 3;
 /** Keeps an exact 51.5/48.5 balanced in spite of the 32-bit floats of the samples. */
 const FLOAT_TOLERANCE_PCT = 1e-4;
 
