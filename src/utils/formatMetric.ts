@@ -1,8 +1,10 @@
+import {PACE_BAND_WIDTH_S_PER_KM} from '../domain/analysis/paceBands';
 import {getPaceFromSpeed} from '../domain/summary/formulas';
-import type {Metric} from '../domain/summary/summary';
+import type {GaitMetric, Metric} from '../domain/summary/summary';
 import {METERS_PER_UNIT, type Units} from '../domain/units';
 import {i18n} from '../i18n';
 import type {metrics} from '../i18n/en/metrics';
+import {formatDuration, formatNumber, formatPace, formatPaceWithUnit} from './formatFigures';
 
 interface MetricFormat {
   unit: keyof typeof metrics.units;
@@ -10,7 +12,7 @@ interface MetricFormat {
 }
 
 /** Speed is shown as pace. The others keep their units with miles, as on running watches. */
-const METRIC_FORMATS: Record<Exclude<Metric, 'speedMps'>, MetricFormat> = {
+const METRIC_FORMATS: Record<GaitMetric, MetricFormat> = {
   cadenceSpm: {unit: 'spm', decimalCount: 0},
   strideM: {unit: 'm', decimalCount: 2},
   contactMs: {unit: 'ms', decimalCount: 0},
@@ -31,8 +33,6 @@ const METRIC_FORMATS: Record<Exclude<Metric, 'speedMps'>, MetricFormat> = {
   impactLatG: {unit: 'g', decimalCount: 1},
 };
 
-const NO_VALUE = '--';
-
 export function getMetricLabel(metric: Metric) {
   return i18n.t(`metrics.labels.${metric}`);
 }
@@ -52,16 +52,9 @@ export function toDisplayValue(metric: Metric, value: number | null, units: Unit
 
 /** Formats a result of `toDisplayValue`, without its unit. */
 export function formatDisplayValue(metric: Metric, displayValue: number | null) {
-  if (displayValue === null) {
-    return NO_VALUE;
-  }
-  if (metric === 'speedMps') {
-    const paceS = Math.round(displayValue);
-    return `${Math.floor(paceS / 60)}:${String(paceS % 60).padStart(2, '0')}`;
-  }
-  const {decimalCount} = METRIC_FORMATS[metric];
-  // Rounding first turns "-0.0" into "0.0".
-  return Number(displayValue.toFixed(decimalCount)).toFixed(decimalCount);
+  return metric === 'speedMps'
+    ? formatDuration(displayValue)
+    : formatNumber(displayValue, METRIC_FORMATS[metric].decimalCount);
 }
 
 /** Formats a stored value without its unit. */
@@ -74,4 +67,17 @@ export function formatMetric(metric: Metric, value: number | null, units: Units)
   const unit = getMetricUnit(metric, units);
   const separator = unit === '%' || unit === '°' ? '' : ' ';
   return `${formatMetricValue(metric, value, units)}${separator}${unit}`;
+}
+
+/** The signed difference of two values as they are displayed, so that the three figures agree. */
+export function formatMetricChange(metric: GaitMetric, fromValue: number, toValue: number) {
+  const {decimalCount} = METRIC_FORMATS[metric];
+  const change = Number(toValue.toFixed(decimalCount)) - Number(fromValue.toFixed(decimalCount));
+  return `${change > 0 ? '+' : ''}${formatNumber(change, decimalCount)}`;
+}
+
+/** "5:00–5:20 /km". */
+export function formatPaceBand(fastestSPerKm: number, units: Units) {
+  const slowestSPerKm = fastestSPerKm + PACE_BAND_WIDTH_S_PER_KM;
+  return `${formatPace(fastestSPerKm, units)}–${formatPaceWithUnit(slowestSPerKm, units)}`;
 }

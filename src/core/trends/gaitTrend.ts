@@ -32,10 +32,10 @@ export function listPaceBands(figuresList: RunFigures[]) {
 }
 
 /** The gait metrics that at least one run measured in steady running. */
-export function listTrendMetrics(figuresList: RunFigures[]): Metric[] {
+export function listTrendMetrics(figuresList: RunFigures[]) {
   const bands = figuresList.flatMap(({paceBands}) => paceBands);
-  return METRICS.filter(
-    metric => metric !== 'speedMps' && bands.some(({averages}) => metric in averages),
+  return METRICS.filter(metric => metric !== 'speedMps').filter(metric =>
+    bands.some(({averages}) => metric in averages),
   );
 }
 

@@ -15,6 +15,7 @@ function analyzeRunner({
   seed = 1,
   durationS = 3600,
   sides = ['single'],
+  paceVariation = 0.025,
   getSpeedFactor = () => 1,
   getContactFactor = () => 1,
   getOverrides = () => ({}),
@@ -25,7 +26,7 @@ function analyzeRunner({
   const run = buildRun({durationS, pods: sides.map(buildRunPod)});
   const samples = buildSamples(run, (timeS, side) => {
     const progress = timeS / durationS;
-    const speedFactor = getSpeedFactor(progress) * (1 + 0.025 * getPaceDrift(1));
+    const speedFactor = getSpeedFactor(progress) * (1 + paceVariation * getPaceDrift(1));
     const contactMs = 250 * speedFactor ** -0.65 * (1 + 0.01 * getFormDrift(1));
     return {
       speedMps: addNoise(BASE_SPEED_MPS * speedFactor, 0.03),
@@ -66,6 +67,15 @@ it('finds the drift in a runner who also slows down', () => {
 it.each([0, 5, 10, 25])('finds no change in a runner who only slows down by %d%%', slowdownPct => {
   const changes = listChangesBySeed({
     getSpeedFactor: progress => 1 - (slowdownPct / 100) * progress,
+  });
+
+  expect(changes.flat()).toEqual([]);
+});
+
+it('finds no change when a treadmill is set 2.5% slower', () => {
+  const changes = listChangesBySeed({
+    paceVariation: 0,
+    getSpeedFactor: progress => (progress < 0.55 ? 1 : 0.975),
   });
 
   expect(changes.flat()).toEqual([]);

@@ -10,8 +10,10 @@ const MIN_PAIR_COUNT = 9;
 /** Below this share of the early windows, the pairs are chance overlaps of two different paces. */
 const MIN_MATCHED_FRACTION = 0.25;
 /** Within a pair, as a fraction of the speed. */
-const MAX_SPEED_DIFFERENCE = 0.01;
+const MAX_SPEED_DIFFERENCE = 0.015;
 const MIN_STANDARD_ERROR_COUNT = 3;
+/** Below this, speed was constant, and a fit would divide rounding errors. */
+const MIN_LOG_SPEED_VARIANCE = 1e-6;
 
 export const FATIGUE_METRICS = [
   'contactMs',
@@ -23,7 +25,7 @@ export type FatigueMetric = (typeof FATIGUE_METRICS)[number];
 
 /** The smallest change that is reported, in percent of the early value. */
 const MIN_CHANGE_PCT: Record<FatigueMetric, number> = {
-  contactMs: 2,
+  contactMs: 1.75,
   cadenceSpm: 1.5,
   stiffnessKnM: 4,
   // One point of an even 50/50 share.
@@ -52,6 +54,27 @@ export type Fatigue =
 interface Pair<Value> {
   early: Value;
   late: Value;
+}
+
+function getVariance(values: number[]) {
+  const mean = getMean(values);
+  return getMean(values.map(value => (value - mean) ** 2));
+}
+
+/**
+ * Moves each speed toward the mean by the share of the variance that is noise (regression
+ * calibration). Otherwise noise alone would pair windows from two different treadmill speeds.
+ */
+function removeSpeedNoise(windows: SteadyWindow[]) {
+  const speedsMps = windows.map(({speedMps}) => speedMps);
+  const meanMps = getMean(speedsMps);
+  const variance = getVariance(speedsMps);
+  const noiseVariance = getMean(windows.map(({speedNoiseMps}) => speedNoiseMps ** 2));
+  const reliability = variance > noiseVariance ? 1 - noiseVariance / variance : 0;
+  return windows.map(steadyWindow => ({
+    ...steadyWindow,
+    speedMps: meanMps + reliability * (steadyWindow.speedMps - meanMps),
+  }));
 }
 
 function sortBySpeed(windows: SteadyWindow[]) {
@@ -85,17 +108,37 @@ function getWindowValue(steadyWindow: SteadyWindow, metric: FatigueMetric) {
 }
 
 function getStandardError(values: number[]) {
-  const mean = getMean(values);
-  return Math.sqrt(getMean(values.map(value => (value - mean) ** 2)) / (values.length - 1));
+  return Math.sqrt(getVariance(values) / (values.length - 1));
 }
 
-function compareMetric(pairs: Pair<SteadyWindow>[], metric: FatigueMetric) {
-  const valuePairs = pairs
-    .map(({early, late}) => ({
-      early: getWindowValue(early, metric),
-      late: getWindowValue(late, metric),
-    }))
-    .filter((pair): pair is Pair<number> => Boolean(pair.early && pair.late));
+/**
+ * The exponent k in `value ∝ speed^k`, by least squares on logarithms. Each third is centered on its
+ * own means, so a change between the thirds does not enter the fit.
+ */
+function fitSpeedExponent(thirds: SteadyWindow[][], metric: FatigueMetric) {
+  let covariance = 0;
+  let variance = 0;
+  for (const windows of thirds) {
+    const points = windows.flatMap(steadyWindow => {
+      const value = getWindowValue(steadyWindow, metric);
+      return value ? {x: Math.log(steadyWindow.speedMps), y: Math.log(value)} : [];
+    });
+    const [meanX, meanY] = [getMean(points.map(({x}) => x)), getMean(points.map(({y}) => y))];
+    for (const {x, y} of points) {
+      covariance += (x - meanX) * (y - meanY);
+      variance += (x - meanX) ** 2;
+    }
+  }
+  return variance > MIN_LOG_SPEED_VARIANCE ? covariance / variance : 0;
+}
+
+function compareMetric(pairs: Pair<SteadyWindow>[], metric: FatigueMetric, speedExponent: number) {
+  const valuePairs = pairs.flatMap(({early, late}) => {
+    const [earlyValue, lateValue] = [getWindowValue(early, metric), getWindowValue(late, metric)];
+    // A runner who slows down is the slower one in most pairs; this factor removes that bias.
+    const speedFactor = (early.speedMps / late.speedMps) ** speedExponent;
+    return earlyValue && lateValue ? {early: earlyValue, late: lateValue * speedFactor} : [];
+  });
   if (valuePairs.length < MIN_PAIR_COUNT) {
     return null;
   }
@@ -117,7 +160,9 @@ export function analyzeFatigue(windows: SteadyWindow[], durationS: number): Fati
   if (thirdCount < MIN_PAIR_COUNT) {
     return {status: 'tooLittleRunning'};
   }
-  const pairs = matchWindows(warmWindows.slice(0, thirdCount), warmWindows.slice(-thirdCount));
+  const earlyWindows = warmWindows.slice(0, thirdCount);
+  const lateWindows = warmWindows.slice(-thirdCount);
+  const pairs = matchWindows(removeSpeedNoise(earlyWindows), removeSpeedNoise(lateWindows));
   if (pairs.length < Math.max(MIN_PAIR_COUNT, thirdCount * MIN_MATCHED_FRACTION)) {
     return {status: 'pacesDiffer'};
   }
@@ -125,7 +170,7 @@ export function analyzeFatigue(windows: SteadyWindow[], durationS: number): Fati
     status: 'compared',
     paceSPerKm: 1000 / getMean(pairs.map(({early}) => early.speedMps)),
     matchedDurationS: pairs.length * WINDOW_DURATION_S,
-    comparisons: FATIGUE_METRICS.map(metric => compareMetric(pairs, metric)).filter(
+    comparisons: FATIGUE_METRICS.map(metric => compareMetric(pairs, metric, fitSpeedExponent([earlyWindows, lateWindows], metric))).filter(
       comparison => comparison !== null,
     ),
   };

@@ -11,6 +11,8 @@ const MAX_SPEED_CHANGE = 0.06;
 export interface SteadyWindow {
   startS: number;
   speedMps: number;
+  /** Half the difference between the window's halves: a sample of the noise in `speedMps`. */
+  speedNoiseMps: number;
   averages: MetricAverages;
   contactLeftPct: number | null;
 }
@@ -39,6 +41,7 @@ function buildWindow(columns: RunColumns, startS: number): SteadyWindow | null {
   return {
     startS,
     speedMps,
+    speedNoiseMps: (secondHalfMps - firstHalfMps) / 2,
     averages: buildAverages(metric => getMovingMean(combined[metric], isMoving, startS, endS)),
     contactLeftPct: getContactLeftPct(columns, startS, endS),
   };

@@ -10,6 +10,7 @@ export type SampledMetric = (typeof SAMPLED_METRICS)[number];
 
 export const METRICS = [...SAMPLED_METRICS, 'verticalRatioPct', 'posturePowerRatioPct'] as const;
 export type Metric = (typeof METRICS)[number];
+export type GaitMetric = Exclude<Metric, 'speedMps'>;
 export type MetricAverages = Record<Metric, number | null>;
 
 export const BALANCE_METRICS = [
