@@ -6,6 +6,7 @@ const LEADING_SECTION_NAMES = [
   'RunnerSection',
   'TimeSection',
   'SampleDataSection',
+  'TraceSection',
   'SimulatedPodsSection',
   'PhoneSection',
   'PermissionsSection',

@@ -18,7 +18,8 @@ ol {
   margin: 0;
 }
 
-button {
+button,
+.button {
   border: 0;
   border-radius: 16px;
   font: 12px Poppins-Medium;
@@ -155,6 +156,21 @@ input[role='switch']:checked {
 .button:disabled {
   opacity: 0.5;
   cursor: progress;
+}
+
+.file-button {
+  position: relative;
+  justify-self: start;
+}
+
+.file-button:focus-within {
+  outline: 2px solid var(--accent);
+}
+
+.file-button input {
+  position: absolute;
+  width: 0;
+  opacity: 0;
 }
 
 .log ol,
