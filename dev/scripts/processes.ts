@@ -49,7 +49,13 @@ export async function assertPortsFree(ports: Record<string, number>) {
 
 function spawnTool(toolName: string, args: string[], stdout: 'inherit' | 'pipe' | 'ignore') {
   const toolPath = path.join(PROJECT_DIRECTORY, 'node_modules/.bin', toolName);
-  return spawn(toolPath, args, {cwd: PROJECT_DIRECTORY, stdio: ['ignore', stdout, 'inherit']});
+  const child = spawn(toolPath, args, {
+    cwd: PROJECT_DIRECTORY,
+    stdio: ['ignore', stdout, 'inherit'],
+  });
+  const killChild = () => child.kill();
+  process.on('exit', killChild);
+  return child.on('exit', () => process.off('exit', killChild));
 }
 
 function hasExited(child: ChildProcess) {
