@@ -16,8 +16,8 @@ interface DialogProps {
   tone?: Tone;
   /** Top to bottom. By default the first is a primary button and the others are text buttons. */
   actions: ButtonAction[];
-  /** Called for Android's back button. */
-  onClose(): void;
+  /** Called for Android's back button. Absent when the user must choose an action. */
+  onClose?(): void;
   children?: ReactNode;
 }
 
@@ -34,7 +34,7 @@ export function Dialog(props: DialogProps) {
       animationType="fade"
       aria-label={title}
       visible={isPresented}
-      onRequestClose={onClose}>
+      onRequestClose={() => onClose?.()}>
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <ScrollView
           keyboardShouldPersistTaps="handled"

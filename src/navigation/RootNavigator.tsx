@@ -26,7 +26,7 @@ const NAVIGATION_THEME = {
 
 function getLaunchRoutes({recording, settings}: RootState): (keyof RootRoutes)[] {
   if (recording.activeRun || recording.finishedRun?.isAtDurationLimit) {
-    return ['LiveRun'];
+    return ['Tabs', 'LiveRun'];
   }
   return [settings.hasSeenWelcome ? 'Tabs' : 'Welcome'];
 }

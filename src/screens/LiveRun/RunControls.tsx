@@ -1,0 +1,77 @@
+import {useRef} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {Button} from '../../components/Button';
+import {useCore} from '../../hooks/useCore';
+import {spacing, typography} from '../../theme';
+import {MAIN_CONTROL_SIZE, RoundControl} from './RoundControl';
+import {StopControl} from './StopControl';
+import {useLiveValue} from './useLiveValue';
+import type {StopFlow} from './useStopFlow';
+
+const DOUBLE_TAP_INTERVAL_MS = 400;
+
+/** Wraps a press with a haptic, and drops the second tap of a double tap. */
+function useControlPress(action: () => void) {
+  const {clock, haptics} = useCore().services;
+  const lastPressMs = useRef(-Infinity);
+  return () => {
+    const nowMs = clock.getMonotonicTimeMs();
+    if (nowMs - lastPressMs.current >= DOUBLE_TAP_INTERVAL_MS) {
+      lastPressMs.current = nowMs;
+      haptics.playHaptic('impact');
+      action();
+    }
+  };
+}
+
+export function RunControls({stopFlow}: {stopFlow: StopFlow}) {
+  const {t} = useTranslation();
+  const {recording} = useCore();
+  const phase = useLiveValue(run => run.phase);
+  const hasStep = useLiveValue(run => run.figures.stepProgress !== null);
+  const isPaused = phase === 'paused';
+  const markLap = useControlPress(() => recording.markLap());
+  const togglePause = useControlPress(() =>
+    isPaused ? recording.resumeRun() : recording.pauseRun(),
+  );
+
+  if (phase === 'saving') {
+    return (
+      <View style={[styles.controls, styles.saving]}>
+        <Button
+          variant={stopFlow.hasSaveFailed ? 'accent' : 'onDark'}
+          label={t(stopFlow.hasSaveFailed ? 'common.tryAgain' : 'liveRun.controls.saving')}
+          isLoading={!stopFlow.hasSaveFailed}
+          onPress={stopFlow.saveRun}
+        />
+      </View>
+    );
+  }
+  return (
+    <View style={[styles.controls, styles.row]}>
+      <RoundControl
+        label={t(hasStep ? 'liveRun.controls.nextStep' : 'liveRun.controls.lap')}
+        icon={hasStep ? 'skip-next' : 'flag-variant'}
+        disabled={isPaused}
+        onPress={markLap}
+      />
+      <RoundControl
+        isMain
+        label={t(isPaused ? 'liveRun.controls.resume' : 'liveRun.controls.pause')}
+        icon={isPaused ? 'play' : 'pause'}
+        onPress={togglePause}
+      />
+      <StopControl onHold={stopFlow.stopRun} onTap={stopFlow.confirmStop} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: {
+    minHeight: MAIN_CONTROL_SIZE + spacing.xs + typography.caption.lineHeight,
+    paddingHorizontal: spacing.xl,
+  },
+  row: {flexDirection: 'row', alignItems: 'flex-end'},
+  saving: {justifyContent: 'center'},
+});

@@ -1,0 +1,114 @@
+import type {TFunction} from 'i18next';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {Icon} from '../../components/Icon';
+import {MetricText} from '../../components/MetricText';
+import {Text} from '../../components/Text';
+import type {StepProgress} from '../../domain/recording/liveFigures';
+import type {Units} from '../../domain/units';
+import type {PlannedStep} from '../../domain/workouts/workout';
+import {useUnits} from '../../hooks/useUnits';
+import {colors, radii, scaleSize, spacing} from '../../theme';
+import {formatDistance, formatDuration, getDistanceUnit} from '../../utils/formatFigures';
+import {useLiveValue} from './useLiveValue';
+
+/** The panel's height is fixed by the layout around it. */
+const MAX_PANEL_FONT_SCALE = 1.1;
+
+function formatStepName({kind, repetition}: PlannedStep, t: TFunction) {
+  const name = t(`liveRun.step.kinds.${kind}`);
+  return repetition
+    ? t('liveRun.step.repetition', {kind: name, number: repetition.number, total: repetition.count})
+    : name;
+}
+
+function formatRemaining({step, remaining}: StepProgress, units: Units, t: TFunction) {
+  if (remaining === null) {
+    return {};
+  }
+  if (step.end.type === 'time') {
+    return {value: formatDuration(Math.ceil(remaining))};
+  }
+  return remaining < 1000
+    ? {value: String(Math.ceil(remaining)), unit: t('common.units.m')}
+    : {value: formatDistance(remaining, units), unit: getDistanceUnit(units)};
+}
+
+function PanelText({text, isTitle = false}: {text: string; isTitle?: boolean}) {
+  return (
+    <Text
+      variant={isTitle ? 'bodyStrong' : 'caption'}
+      color={isTitle ? 'onDark' : 'onDarkSecondary'}
+      maxFontSizeMultiplier={MAX_PANEL_FONT_SCALE}>
+      {text}
+    </Text>
+  );
+}
+
+export function StepPanel() {
+  const {t} = useTranslation();
+  const units = useUnits();
+  const step = useLiveValue(
+    ({figures: {stepProgress: progress}}) =>
+      progress && {
+        name: formatStepName(progress.step, t),
+        nextKind: progress.nextStep?.kind,
+        completedPct: Math.round((progress.completedFraction ?? 0) * 100),
+        ...formatRemaining(progress, units, t),
+      },
+  );
+
+  if (!step) {
+    return (
+      <View style={styles.panel}>
+        <Icon name="flag-checkered" size={24} color="liveSuccess" />
+        <PanelText isTitle text={t('liveRun.step.complete')} />
+        <PanelText text={t('liveRun.step.completeMessage')} />
+      </View>
+    );
+  }
+  return (
+    <View style={styles.panel}>
+      <PanelText isTitle text={step.name} />
+      {step.value === undefined ? (
+        <PanelText text={t('liveRun.step.untilLap')} />
+      ) : (
+        <View>
+          <MetricText
+            isLive
+            label={t('liveRun.step.remaining')}
+            value={step.value}
+            unit={step.unit}
+            variant="tile"
+            fontSize={scaleSize(38)}
+            color="onDark"
+            unitColor="onDarkSecondary"
+          />
+          <View style={styles.track}>
+            <View style={[styles.progress, {width: `${step.completedPct}%`}]} />
+          </View>
+        </View>
+      )}
+      <PanelText
+        text={
+          step.nextKind
+            ? t('liveRun.step.next', {step: t(`liveRun.step.kinds.${step.nextKind}`)})
+            : t('liveRun.step.last')
+        }
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: {
+    flex: 1,
+    justifyContent: 'space-evenly',
+    paddingVertical: spacing.xs,
+    paddingHorizontal: spacing.lg,
+    borderRadius: radii.card,
+    backgroundColor: colors.darkSurface,
+  },
+  track: {height: 6, borderRadius: radii.pill, backgroundColor: colors.darkSurface},
+  progress: {height: 6, borderRadius: radii.pill, backgroundColor: colors.accent},
+});
