@@ -8,7 +8,7 @@ import type {IconName} from './Icon';
 import {IconBadge} from './IconBadge';
 import {Text} from './Text';
 
-interface DialogProps {
+export interface DialogProps {
   isVisible: boolean;
   title: string;
   message?: string;

@@ -11,6 +11,11 @@ export function formatNumber(value: number | null, fractionDigits = 0) {
   return Number(value.toFixed(fractionDigits)).toFixed(fractionDigits);
 }
 
+/** At most one decimal, and none for a whole number: "40" or "12.4". */
+export function formatTrimmedNumber(value: number) {
+  return String(Number(value.toFixed(1)));
+}
+
 /** "59:00" or "1:35:12", rounded to the nearest second. */
 export function formatDuration(durationS: number | null) {
   if (durationS === null || !Number.isFinite(durationS)) {

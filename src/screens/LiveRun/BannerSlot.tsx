@@ -7,7 +7,11 @@ import {selectRunNotice, type RunNotice} from '../../core/runStatus/runNotice.se
 import {useAppSelector, useCore} from '../../hooks/useCore';
 import {useUnits} from '../../hooks/useUnits';
 import {colors, radii, sizes, spacing, type ColorName} from '../../theme';
-import {formatDistanceWithUnit, formatDuration, formatPaceWithUnit} from '../../utils/formatFigures';
+import {
+  formatDistanceWithUnit,
+  formatDuration,
+  formatPaceWithUnit,
+} from '../../utils/formatFigures';
 import {useLiveValue} from './useLiveValue';
 
 const LAP_SUMMARY_DURATION_MS = 6000;

@@ -3,7 +3,7 @@ import {selectGpsStatus} from '../../core/recording/recording.slice';
 import {useAppSelector} from '../../hooks/useCore';
 import {useUnits} from '../../hooks/useUnits';
 import {LiveRoute} from './LiveRoute';
-import {Pager} from './Pager';
+import {Pager, type Page} from './Pager';
 import {TileGrid} from './TileGrid';
 import {listFormTiles, listLapTiles, listMainTiles} from './tiles';
 import {useLiveValue} from './useLiveValue';
@@ -20,7 +20,7 @@ export function FigurePages() {
   const hasTwoPods = useLiveValue(run => run.pods.length === 2) ?? false;
   const isWorkout = useLiveValue(run => run.workoutName !== null);
   const hasRoute = useAppSelector(selectGpsStatus) !== 'off';
-  const pages = [
+  const pages: Page[] = [
     {label: t('liveRun.pages.main'), content: <TileGrid tiles={listMainTiles(t, units)} />},
     {label: t('liveRun.pages.form'), content: <TileGrid tiles={listFormTiles(t, hasTwoPods)} />},
     {label: t('liveRun.pages.lap'), content: <LapTiles />},

@@ -26,7 +26,11 @@ export function LiveRoute() {
       ) : (
         <>
           <Icon name="crosshairs-gps" size={28} color="onDarkSecondary" />
-          <Text variant="caption" color="onDarkSecondary" align="center" maxFontSizeMultiplier={1.1}>
+          <Text
+            variant="caption"
+            color="onDarkSecondary"
+            align="center"
+            maxFontSizeMultiplier={1.1}>
             {t('liveRun.route.waiting')}
           </Text>
         </>

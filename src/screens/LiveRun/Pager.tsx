@@ -12,7 +12,12 @@ const SNAP_DURATION_MS = 220;
 const PROJECTION_S = 0.25;
 const MIN_SWIPE_FRACTION = 0.25;
 
-export function Pager({pages}: {pages: {label: string; content: ReactNode}[]}) {
+export interface Page {
+  label: string;
+  content: ReactNode;
+}
+
+export function Pager({pages}: {pages: Page[]}) {
   const [{width}, handleLayout] = useLayoutSize();
   const [pageIndex, setPageIndex] = useState(0);
   // In pages, so 0.5 is halfway between the first two.

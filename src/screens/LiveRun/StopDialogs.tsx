@@ -48,7 +48,10 @@ export function StopDialogs({stopFlow}: {stopFlow: StopFlow}) {
         isVisible={prompt === 'confirm'}
         icon="flag-checkered"
         title={t('liveRun.confirmStop.title')}
-        actions={[{label: t('liveRun.confirmStop.finish'), onPress: stopFlow.stopRun}, returnAction]}
+        actions={[
+          {label: t('liveRun.confirmStop.finish'), onPress: stopFlow.stopRun},
+          returnAction,
+        ]}
         onClose={closePrompt}
       />
       <Dialog
