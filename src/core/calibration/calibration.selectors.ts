@@ -9,13 +9,15 @@ import type {RootState} from '../rootReducer';
 export interface PodMeasurement {
   pod: Pod;
   rawDistanceM: number;
+  /** How much longer than the known distance the pod reads. */
+  errorPct: number;
   factor: number | null;
   isValid: boolean;
 }
 
 export type CalibrationBlocker = 'noPod' | 'run' | 'podMissing';
 
-export function selectArePodsConnected(state: RootState) {
+function selectArePodsConnected(state: RootState) {
   return selectPairedPods(state).every(
     pod => selectPodStatus(state, pod.id).connection === 'connected',
   );
@@ -38,7 +40,8 @@ export const selectPodMeasurements = createSelector(
     pods.map((pod): PodMeasurement => {
       const rawDistanceM = rawDistancesM[pod.id] ?? 0;
       const factor = computeCalibrationFactor(knownDistanceM, rawDistanceM);
-      return {pod, rawDistanceM, factor, isValid: isFactorValid(factor)};
+      const errorPct = (rawDistanceM / knownDistanceM - 1) * 100;
+      return {pod, rawDistanceM, errorPct, factor, isValid: isFactorValid(factor)};
     }),
 );
 

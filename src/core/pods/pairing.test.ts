@@ -125,7 +125,7 @@ describe('pairing', () => {
     ['pairing', core => core.podLink.pairPod({id: 'B', name: 'B', side: 'right'})],
     ['unpairing', core => core.dispatch(unpairPod('A'))],
     ['swapping sides', core => core.dispatch(swapPodSides())],
-    ['a calibration reset', core => core.dispatch(resetCalibration('A'))],
+    ['a calibration reset', core => core.dispatch(resetCalibration())],
   ])('refuses %s during a run', async (_name, applyChange) => {
     const core = await createTestCore();
     await pairTestPod(core, {id: 'A', side: 'left', calibrationFactor: 1.02});
@@ -193,7 +193,7 @@ describe('calibrations by serial number', () => {
     await pairTestPod(core, {id: 'A', serialNumber: 'SN-1'});
     mergeRemoteCalibration(core, SIMULATED_START_TIME_MS + 1000);
 
-    await core.dispatch(resetCalibration('A'));
+    await core.dispatch(resetCalibration());
 
     expect(core.getState().pods.calibrations['SN-1']).toEqual({
       serialNumber: 'SN-1',

@@ -1,7 +1,7 @@
 import type {UnknownAction} from '@reduxjs/toolkit';
 import type {AppThunk} from '../core';
 import {selectPodActivity, type PodActivity} from './pods.selectors';
-import {podCalibrated, podSidesSwapped, podUnpaired} from './pods.slice';
+import {podCalibrated, podSidesSwapped, podUnpaired, selectPairedPods} from './pods.slice';
 
 /**
  * An activity: refused, because the pods are in use for it. `notStored`: the change is in effect,
@@ -32,9 +32,13 @@ export function swapPodSides() {
   return changePods(podSidesSwapped());
 }
 
-export function resetCalibration(podId: string): AppThunk<Promise<PodChangeResult>> {
-  return (dispatch, _getState, {services}) => {
+/** Returns every paired pod to the factor 1.0. */
+export function resetCalibration(): AppThunk<Promise<PodChangeResult>> {
+  return (dispatch, getState, {services}) => {
     const wallTimeMs = services.clock.getWallTimeMs();
-    return dispatch(changePods(podCalibrated({podId, calibrationFactor: null, wallTimeMs})));
+    const actions = selectPairedPods(getState()).map(pod =>
+      podCalibrated({podId: pod.id, calibrationFactor: null, wallTimeMs}),
+    );
+    return dispatch(changePods(...actions));
   };
 }

@@ -1,0 +1,77 @@
+import type {AdapterState} from '../../src/services/bluetooth/bluetooth';
+import type {AppDriver} from '../support/appDriver';
+import type {CaptureOptions} from '../support/captureScreen';
+import {test} from '../support/fixtures';
+
+const KM_ONLY: CaptureOptions = {units: ['km']};
+
+function setAdapterState({page}: AppDriver, state: AdapterState) {
+  return page.evaluate(value => window.instep.services.bluetooth.setAdapterState(value), state);
+}
+
+test.beforeEach(async ({app}) => {
+  await app.openAsGuest();
+  await app.freezeTime();
+});
+
+test('scanning', async ({app, page, capture}) => {
+  for (const key of ['left', 'right', 'rsc'] as const) {
+    await app.setPodInRange(key, false);
+  }
+  await app.openTab('Device');
+  await capture('device-scanning', KM_ONLY);
+  await app.fastForward(15);
+  await capture('device-none-found', KM_ONLY);
+  await page.getByRole('button', {name: 'Scan again'}).click();
+  await page.evaluate(() => window.instep.services.bluetooth.failScan('locationOff'));
+  await capture('device-location-off', KM_ONLY);
+});
+
+test('pairing', async ({app, page, capture}) => {
+  await app.openTab('Device');
+  await capture('device-nearby', KM_ONLY);
+  await page.getByRole('button', {name: 'Pair Instep 7C21'}).click();
+  await capture('device-side-sheet', KM_ONLY);
+  await app.setPodInRange('left', false);
+  await page.getByRole('button', {name: 'Left shoe'}).click();
+  await capture('device-pairing', KM_ONLY);
+  await app.fastForward(10);
+  await capture('device-pairing-failed', KM_ONLY);
+});
+
+test('one pod', async ({app, page, capture}) => {
+  await page.evaluate(() => window.instep.pairPod('left'));
+  await app.openTab('Device');
+  await capture('device-one-pod', KM_ONLY);
+  await page.getByRole('button', {name: 'Unpair Instep 7C21'}).click();
+  await capture('device-unpair', KM_ONLY);
+});
+
+test('two pods', async ({app, page, capture}) => {
+  await app.updatePod('right', {isMoving: false});
+  await app.pairPods('both');
+  await app.openTab('Device');
+  await capture('device-two-pods', KM_ONLY);
+  await page.evaluate(() => window.instep.simulator.setBattery('left', 9));
+  await app.setPodInRange('right', false);
+  await capture('device-pod-problems', KM_ONLY);
+  await setAdapterState(app, 'off');
+  await capture('device-bluetooth-off', KM_ONLY);
+});
+
+test('RSC pod', async ({app, page, capture}) => {
+  await app.pairPods('rsc');
+  await app.openTab('Device');
+  await capture('device-rsc', KM_ONLY);
+  await page.getByRole('button', {name: 'Pair Instep 7C21'}).click();
+  await capture('device-second-pod-sheet', KM_ONLY);
+});
+
+test('permission', async ({app, page, capture}) => {
+  await app.setPermission('bluetooth', 'requestable');
+  await app.openTab('Device');
+  await capture('device-permission', KM_ONLY);
+  await app.setPermission('bluetooth', 'blocked');
+  await page.getByRole('button', {name: 'Continue'}).click();
+  await capture('device-permission-denied', KM_ONLY);
+});
