@@ -1,7 +1,10 @@
 import {runCalibrationLap} from './support/calibration';
 import {expect, test} from './support/fixtures';
 
-test('two pods are paired as left and right, and reconnect after a relaunch', async ({app, page}) => {
+test('two pods are paired as left and right, and reconnect after a relaunch', async ({
+  app,
+  page,
+}) => {
   await app.openAsGuest();
   await app.openTab('Device');
   await expect(page.getByText('Strong signal · -52 dBm')).toBeVisible();

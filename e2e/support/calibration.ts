@@ -13,6 +13,8 @@ export async function startCalibration(app: AppDriver) {
 
 export async function stopCalibration(app: AppDriver) {
   await app.page.getByRole('button', {name: 'Stop', exact: true}).click();
+  // The first second brings the pods' last packets; in the next the review accepts taps.
+  await app.fastForward(1);
   await app.fastForward(1);
 }
 

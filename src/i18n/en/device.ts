@@ -97,7 +97,8 @@ export const device = {
   },
   calibrate: {
     title: 'Calibrate for best accuracy',
-    message: 'Run a distance you know, such as a track lap. A longer distance gives a better result.',
+    message:
+      'Run a distance you know, such as a track lap. A longer distance gives a better result.',
     action: 'Calibrate',
     calibratedTitle: 'Calibrated',
     calibratedMessage: 'Calibrate again if a distance you know looks off.',

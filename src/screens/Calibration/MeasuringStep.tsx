@@ -1,4 +1,3 @@
-import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Banner} from '../../components/Banner';
@@ -10,13 +9,11 @@ import {SideBadge} from '../../components/SideBadge';
 import {Text} from '../../components/Text';
 import {selectPodMeasurements} from '../../core/calibration/calibration.selectors';
 import {useAppSelector, useCore} from '../../hooks/useCore';
+import {useDoubleTapGuard} from '../../hooks/useDoubleTapGuard';
 import {useKeepAwake} from '../../hooks/useKeepAwake';
 import {spacing} from '../../theme';
 import {formatNumber} from '../../utils/formatFigures';
 import {CalibrationLayout} from './CalibrationLayout';
-
-/** Stop appears where Start was, so the second tap of a double tap lands on it. */
-const DOUBLE_TAP_INTERVAL_MS = 500;
 
 export function MeasuringStep() {
   const {t} = useTranslation();
@@ -24,7 +21,7 @@ export function MeasuringStep() {
   const {phase, knownDistanceM} = useAppSelector(state => state.calibration);
   const {statuses, bluetooth} = useAppSelector(state => state.podStatus);
   const measurements = useAppSelector(selectPodMeasurements);
-  const shownAtMs = useRef(services.clock.getMonotonicTimeMs());
+  const guardTap = useDoubleTapGuard({isMountedByTap: true});
   useKeepAwake();
 
   const isStopping = phase === 'stopping';
@@ -34,10 +31,8 @@ export function MeasuringStep() {
   const measuredM = Math.max(...measurements.map(({rawDistanceM}) => rawDistanceM));
 
   function stopCalibration() {
-    if (services.clock.getMonotonicTimeMs() - shownAtMs.current >= DOUBLE_TAP_INTERVAL_MS) {
-      services.haptics.playHaptic('impact');
-      calibration.stopCalibration();
-    }
+    services.haptics.playHaptic('impact');
+    calibration.stopCalibration();
   }
 
   return (
@@ -47,7 +42,7 @@ export function MeasuringStep() {
         icon: 'stop',
         variant: 'danger',
         isLoading: isStopping,
-        onPress: stopCalibration,
+        onPress: () => guardTap(stopCalibration),
       }}>
       <HeroCard
         left={{value: String(knownDistanceM), caption: t('calibration.running.target')}}

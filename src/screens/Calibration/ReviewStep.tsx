@@ -18,6 +18,7 @@ import {
 } from '../../core/calibration/calibration.selectors';
 import {FACTOR_DECIMALS} from '../../domain/calibration/calibrationFactor';
 import {useAppSelector, useCore} from '../../hooks/useCore';
+import {useDoubleTapGuard} from '../../hooks/useDoubleTapGuard';
 import {formatNumber} from '../../utils/formatFigures';
 import {CalibrationLayout} from './CalibrationLayout';
 import {DistanceFields} from './DistanceFields';
@@ -78,6 +79,7 @@ export function ReviewStep({onSaved}: {onSaved(): void}) {
   const distance = useAppSelector(state => state.calibration.knownDistanceM);
   const measurements = useAppSelector(selectPodMeasurements);
   const canSave = useAppSelector(selectCanSaveCalibration);
+  const guardTap = useDoubleTapGuard({isMountedByTap: true});
   const [isSaving, setIsSaving] = useState(false);
   const [isCorrecting, setIsCorrecting] = useState(false);
 
@@ -99,7 +101,7 @@ export function ReviewStep({onSaved}: {onSaved(): void}) {
     : {label: t('common.tryAgain'), icon: 'refresh', onPress: calibration.discardCalibration};
 
   return (
-    <CalibrationLayout action={action}>
+    <CalibrationLayout action={{...action, onPress: () => guardTap(action.onPress)}}>
       <Card
         title={
           canSave ? t('calibration.review.title', {distance}) : t('calibration.review.refusedTitle')

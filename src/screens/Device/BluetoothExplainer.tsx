@@ -19,7 +19,10 @@ export function BluetoothExplainer() {
         icon="bluetooth"
         title={t('device.bluetooth.requestable.title')}
         message={t('device.bluetooth.requestable.message')}
-        action={{label: t('device.bluetooth.requestable.action'), onPress: podLink.requestPermission}}
+        action={{
+          label: t('device.bluetooth.requestable.action'),
+          onPress: podLink.requestPermission,
+        }}
       />
     );
   }

@@ -21,9 +21,10 @@ interface NearbyPodRowProps {
 export function NearbyPodRow({name, rssiDbm, isPairing, isDisabled, onPair}: NearbyPodRowProps) {
   const {t} = useTranslation();
   const strength = rssiDbm === null ? null : classifySignal(rssiDbm);
-  const signalText = strength
-    ? t('device.nearby.signalWithLevel', {signal: t(`device.nearby.signal.${strength}`), rssiDbm})
-    : t('device.nearby.signalUnknown');
+  const signalText =
+    strength && rssiDbm !== null
+      ? t('device.nearby.signalWithLevel', {signal: t(`device.nearby.signal.${strength}`), rssiDbm})
+      : t('device.nearby.signalUnknown');
   return (
     <ListRow
       icon={strength ? SIGNAL_ICONS[strength] : 'signal-cellular-outline'}

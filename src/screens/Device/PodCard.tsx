@@ -70,7 +70,9 @@ function PodFigures({pod}: {pod: Pod}) {
         {label: t('device.pod.firmware'), value: pod.firmware ?? NO_VALUE},
         {
           label:
-            pod.calibratedAt === null ? t('device.pod.factor') : formatFactorLabel(pod.calibratedAt),
+            pod.calibratedAt === null
+              ? t('device.pod.factor')
+              : formatFactorLabel(pod.calibratedAt),
           value: formatNumber(pod.calibrationFactor, FACTOR_DECIMALS),
         },
       ]}
@@ -125,7 +127,10 @@ export function PodCard({pod, isLocked}: {pod: Pod; isLocked: boolean}) {
         <Banner tone="warning" icon="battery-low" message={t('device.pod.lowBattery')} />
       )}
       {status.ignoredPacketCount > 0 && (
-        <Banner tone="neutral" message={t('device.pod.unreadable', {count: status.ignoredPacketCount})} />
+        <Banner
+          tone="neutral"
+          message={t('device.pod.unreadable', {count: status.ignoredPacketCount})}
+        />
       )}
       {pod.profile === 'rsc' && <Banner message={t('device.pod.rscNotice')} />}
       <Dialog
