@@ -3,6 +3,7 @@ import {getFirestore} from 'firebase-admin/firestore';
 import {HttpsError, onCall, type CallableOptions} from 'firebase-functions/https';
 import {error as logError} from 'firebase-functions/logger';
 import {object, string, type Schema} from 'yup';
+import {SIGN_IN_CHANNELS} from '../../src/domain/account/signInInput';
 import {createAccountStore} from './accounts';
 import {getCallerAddress} from './callerAddress';
 import type {EmailSender, SmsSender} from './senders';
@@ -13,9 +14,7 @@ const MAX_FIELD_LENGTH = 1000;
 const DELETION_TIMEOUT_S = 540;
 
 const targetSchema = object({
-  channel: string()
-    .oneOf(['email', 'phone'] as const)
-    .required(),
+  channel: string().oneOf(SIGN_IN_CHANNELS).required(),
   address: string().max(MAX_FIELD_LENGTH).required(),
 }).required();
 const verificationSchema = targetSchema.shape({code: string().max(MAX_FIELD_LENGTH).required()});

@@ -2,6 +2,7 @@ import type {AppThunk} from '../core';
 import {removeAccountFeedback} from '../feedback/feedback.thunks';
 import {calibrationsCleared} from '../pods/pods.slice';
 import {selectHasActiveRun} from '../recording/recording.slice';
+import {discardShareImage} from '../share/share.thunks';
 import {clearDeletedAccount, clearSignedOutAccount} from '../sync/sync.thunks';
 import {accountStatusChanged, selectAccountStatus, selectUserId, signedOut} from './account.slice';
 
@@ -26,6 +27,7 @@ function eraseAccountData(userId: string): AppThunk<Promise<void>> {
       dispatch(removeAccountFeedback({userId, keepQueued: false})),
       dispatch(clearDeletedAccount(userId)),
     ]);
+    await dispatch(discardShareImage());
     await removeArchivedState();
     await services.media.files.removeOldFiles(0);
   };

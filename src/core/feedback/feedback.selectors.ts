@@ -4,8 +4,9 @@ import type {RootState} from '../rootReducer';
 import type {FeedbackItem} from './feedback.slice';
 
 function createItemSelector(status: FeedbackItem['status']) {
-  return createSelector([(state: RootState) => state.feedback.items, selectUserId], (items, userId) =>
-    items.filter(item => item.userId === userId && item.status === status),
+  return createSelector(
+    [(state: RootState) => state.feedback.items, selectUserId],
+    (items, userId) => items.filter(item => item.userId === userId && item.status === status),
   );
 }
 

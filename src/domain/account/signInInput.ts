@@ -5,7 +5,8 @@ export const CODE_LENGTH = 6;
 /** The longest address that SMTP carries (RFC 5321). */
 const MAX_TARGET_LENGTH = 254;
 
-export type SignInChannel = 'email' | 'phone';
+export const SIGN_IN_CHANNELS = ['email', 'phone'] as const;
+export type SignInChannel = (typeof SIGN_IN_CHANNELS)[number];
 
 export interface SignInTarget {
   channel: SignInChannel;
