@@ -2,7 +2,7 @@ import {MIN_MOVING_SPEED_MPS} from '../../../src/domain/gait/gaitFields';
 import {formatPaceWithUnit} from '../../../src/utils/formatFigures';
 import {Button, ButtonRow, Section, Slider, Toggle, type SectionProps} from '../controls';
 
-const PRESET_SPEEDS_MPS = {Stand: 0, Walk: 1.4, Easy: 3, Tempo: 4, Sprint: 6.5};
+const PRESET_SPEEDS_MPS = {Stand: 0, Walk: 1.4, Run: 3.3, Sprint: 6.5};
 
 function formatSpeed(speedMps: number) {
   const speed = `${speedMps.toFixed(1)} m/s`;
