@@ -112,6 +112,7 @@ export const metrics = {
   sheet: {
     thisRun: 'This run',
     average: 'Average',
+    runAverage: 'Average in this run',
     usualTitle: 'At {{paceBand}}',
     usual: 'Your usual',
     difference: 'Difference',
