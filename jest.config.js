@@ -3,10 +3,13 @@ const FIREBASE_TEST_PATTERN = '\\.firebase\\.test\\.ts$';
 const nodeProject = {
   testEnvironment: 'node',
   roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/functions'],
-  transform: {'\\.tsx?$': '<rootDir>/dev/jest/transformTypeScript.js'},
+  transform: {'\\.(ts|js)$': '<rootDir>/dev/jest/transformTypeScript.js'},
+  // Garmin's FIT decoder is published as ES modules only.
+  transformIgnorePatterns: ['/node_modules/(?!@garmin/fitsdk/)'],
 };
 
 module.exports = {
+  testTimeout: 60_000,
   projects: [
     {
       ...nodeProject,

@@ -3,6 +3,7 @@ import {GAIT_FIELDS} from '../../src/domain/gait/gaitFields';
 import type {Pod, PodReading, PodSide} from '../../src/domain/pods/pod';
 import type {Run, RunPod} from '../../src/domain/runs/run';
 import {createSamples, type Samples} from '../../src/domain/samples/samples';
+import type {PaceRange, Workout, WorkoutStep} from '../../src/domain/workouts/workout';
 import {SIMULATED_START_TIME_MS} from '../standIns/simulatedClock';
 
 export const STEADY_GAIT: GaitValues = {
@@ -90,4 +91,12 @@ export function buildSamples(
     samples.distanceM[timeS] = (podValues[0]?.speedMps ?? 0) * Math.min(1, run.durationS - timeS);
   }
   return samples;
+}
+
+/** 2 × (400 m, 30 s of recovery). */
+export function buildWorkout(targetPace: PaceRange | null = null): Workout {
+  const work: WorkoutStep = {end: {type: 'distance', distanceM: 400}, targetPace};
+  const recovery: WorkoutStep = {end: {type: 'time', durationS: 30}, targetPace: null};
+  const blocks = [{repetitionCount: 2, work, recovery}];
+  return {id: 'workout-1', name: '2 × 400 m', warmUp: null, blocks, coolDown: null};
 }

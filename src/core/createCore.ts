@@ -11,6 +11,7 @@ import {createPodLink} from './pods/podLink';
 import {startPushListeners} from './push/push.listeners';
 import {startRecordingListeners} from './recording/recording.listeners';
 import {createRecordingController} from './recording/recordingController';
+import {cleanUpSharedFiles} from './share/share.thunks';
 import {createSyncEngine} from './sync/syncEngine';
 
 /** Runs outside React, because iOS can relaunch the app for Bluetooth without any UI. */
@@ -49,6 +50,7 @@ export function createCore(services: Services): Core {
     core.syncEngine.start();
     startFeedbackListeners(core);
     startPushListeners(core);
+    void context.dispatch(cleanUpSharedFiles());
     store.dispatch(launchStatusChanged('ready'));
   }
 

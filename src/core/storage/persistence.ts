@@ -18,8 +18,6 @@ export interface SliceFormat {
   version: number;
   /** Keyed by the version that each migration produces. */
   migrations?: MigrationManifest;
-  /** Delays automatic writes of a slice that is large and changes often. */
-  throttleMs?: number;
 }
 
 interface PersistenceOptions {
@@ -43,11 +41,26 @@ export function createPersistence(options: PersistenceOptions) {
     onSuccess: options.onWriteSuccess,
     onFailure: options.onWriteFailure,
   });
+  const launchValues = new Map<string, string | null>();
+
+  async function getItem(key: string) {
+    launchValues.set(key, await readValue(key));
+    return launchValues.get(key);
+  }
+
+  /** redux-persist writes every slice back after launch, changed or not. */
+  async function setItem(key: string, value: string) {
+    if (value !== launchValues.get(key)) {
+      setValue(key, value);
+    }
+    launchValues.delete(key);
+  }
+
   const baseConfig = {
     keyPrefix: KEY_PREFIX,
     storage: {
-      getItem: readValue,
-      setItem: async (key: string, value: string) => setValue(key, value),
+      getItem,
+      setItem,
       removeItem: (key: string) => storage.removeMany([key]),
     },
   };
@@ -60,7 +73,6 @@ export function createPersistence(options: PersistenceOptions) {
       ...baseConfig,
       key,
       version: format.version,
-      throttle: format.throttleMs,
       timeout: 0,
       getStoredState: async () => storedStates.get(key),
     };

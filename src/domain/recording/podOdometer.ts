@@ -15,6 +15,7 @@ const MIN_PACKET_INTERVAL_S = 0.001;
 /** Packets that arrive closer together than this were queued. */
 const BURST_INTERVAL_S = 0.05;
 const TYPICAL_RSC_INTERVAL_S = 1;
+const MAX_PROMPT_DELAY_S = 1;
 
 /** What is kept of a pod's previous packet. Times are seconds on the caller's clock. */
 export interface PodOdometer {
@@ -26,6 +27,8 @@ export interface PodOdometer {
   counterM: number | null;
   speedMps: number;
   lastMovingSpeedMps: number | null;
+  /** False from a new connection until a packet confirms how uptime relates to the clock. */
+  isUptimeConfirmed: boolean;
 }
 
 /** Uncalibrated distance, covered at an even speed. */
@@ -86,12 +89,17 @@ function estimateRscTimeS(previous: PodOdometer, reading: PodReading, arrivalS: 
 }
 
 /** The caller limits the result to `arrivalS`, so the least delayed packet sets the relation. */
-function estimateTimeS(previous: PodOdometer, reading: PodReading, arrivalS: number) {
+function estimateTimeS(previous: PodOdometer, reading: PodReading, arrivalS: number, isFirstOfConnection: boolean) {
   const uptimeIntervalS = getUptimeIntervalS(previous, reading);
   if (uptimeIntervalS === null) {
-    return estimateRscTimeS(previous, reading, arrivalS);
+    return isFirstOfConnection ? arrivalS : estimateRscTimeS(previous, reading, arrivalS);
   }
-  return uptimeIntervalS < 0 ? arrivalS : previous.timeS + uptimeIntervalS * (1 + MAX_CLOCK_DRIFT);
+  // A connection that starts late and does not catch up in a burst follows an unnoticed reboot.
+  const isQueued = arrivalS - previous.arrivalS < BURST_INTERVAL_S;
+  const isRelationLost = !previous.isUptimeConfirmed && !isFirstOfConnection && !isQueued;
+  return uptimeIntervalS < 0 || isRelationLost
+    ? arrivalS
+    : previous.timeS + uptimeIntervalS * (1 + MAX_CLOCK_DRIFT);
 }
 
 function integrateSpeed(previous: PodOdometer, timeS: number): Movement {
@@ -110,7 +118,7 @@ function measureSinceBoot(previous: PodOdometer, reading: PodReading, timeS: num
 
 function measureCounter(previous: PodOdometer, reading: PodReading, timeS: number) {
   const changeM = getCounterChangeM(previous, reading);
-  const durationS = Math.max(timeS - previous.timeS, getUptimeIntervalS(previous, reading) ?? 0);
+  const durationS = timeS - previous.timeS;
   if (changeM === null || changeM < -MAX_JITTER_M || !isPossibleDistance(changeM, durationS)) {
     return {movement: integrateSpeed(previous, timeS), counterM: reading.totalDistanceM};
   }
@@ -144,6 +152,7 @@ export function advanceOdometer(
     speedMps,
     lastMovingSpeedMps:
       speedMps >= MIN_MOVING_SPEED_MPS ? speedMps : (previous?.lastMovingSpeedMps ?? null),
+    isUptimeConfirmed: true,
   };
   if (!previous) {
     return {odometer, movement: null};
@@ -153,7 +162,7 @@ export function advanceOdometer(
     return null;
   }
   const estimatedTimeS =
-    isReboot || isFirstOfConnection ? arrivalS : estimateTimeS(previous, reading, arrivalS);
+    isReboot ? arrivalS : estimateTimeS(previous, reading, arrivalS, isFirstOfConnection);
   const timeS = Math.max(
     previous.timeS + MIN_PACKET_INTERVAL_S,
     Math.min(estimatedTimeS, arrivalS),
@@ -162,5 +171,7 @@ export function advanceOdometer(
     return {odometer: {...odometer, timeS}, movement: measureSinceBoot(previous, reading, timeS)};
   }
   const {movement, counterM} = measureCounter(previous, reading, timeS);
-  return {odometer: {...odometer, timeS, counterM}, movement};
+  const isUptimeConfirmed =
+    (previous.isUptimeConfirmed && !isFirstOfConnection) || arrivalS - timeS <= MAX_PROMPT_DELAY_S;
+  return {odometer: {...odometer, timeS, counterM, isUptimeConfirmed}, movement};
 }
