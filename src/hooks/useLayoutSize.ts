@@ -5,7 +5,10 @@ import type {LayoutChangeEvent} from 'react-native';
 export function useLayoutSize() {
   const [size, setSize] = useState({width: 0, height: 0});
   const handleLayout = useCallback(({nativeEvent: {layout}}: LayoutChangeEvent) => {
-    setSize({width: layout.width, height: layout.height});
+    // A screen that is covered by another can report a width of 0.
+    if (layout.width > 0) {
+      setSize({width: layout.width, height: layout.height});
+    }
   }, []);
   return [size, handleLayout] as const;
 }

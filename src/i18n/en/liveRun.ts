@@ -63,7 +63,6 @@ export const liveRun = {
     message: 'It’s shorter than 60 seconds or 50 meters.',
     discard: 'Discard run',
     save: 'Save anyway',
-    failed: 'Couldn’t discard the run. Try again.',
   },
   distanceMissing: {
     title: 'Some distance is missing',

@@ -16,7 +16,7 @@ import {useLiveValue} from './useLiveValue';
 
 const LAP_SUMMARY_DURATION_MS = 6000;
 
-const NOTICE_STYLES: Record<RunNotice | 'saveFailed', {icon: IconName; color: ColorName}> = {
+const NOTICE_STYLES: Record<RunNotice, {icon: IconName; color: ColorName}> = {
   saveFailed: {icon: 'content-save-alert-outline', color: 'liveStop'},
   writeFailed: {icon: 'content-save-alert-outline', color: 'liveStop'},
   bluetoothOff: {icon: 'bluetooth-off', color: 'liveBanner'},
@@ -67,14 +67,13 @@ function LiveBanner({text, icon, color}: {text: string; icon: IconName; color: C
 }
 
 /** Always takes the same space, so that no figure moves when a banner appears. */
-export function BannerSlot({hasSaveFailed}: {hasSaveFailed: boolean}) {
+export function BannerSlot() {
   const {t} = useTranslation();
-  const runNotice = useAppSelector(selectRunNotice);
+  const notice = useAppSelector(selectRunNotice);
   const lapSummary = useLapSummary();
-  const notice = hasSaveFailed ? 'saveFailed' : runNotice;
   return (
     <View style={styles.slot}>
-      {lapSummary && !hasSaveFailed ? (
+      {lapSummary && notice !== 'saveFailed' ? (
         <LiveBanner text={lapSummary} icon="flag-variant" color="surface" />
       ) : (
         notice && <LiveBanner text={t(`liveRun.banners.${notice}`)} {...NOTICE_STYLES[notice]} />

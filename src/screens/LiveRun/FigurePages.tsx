@@ -1,6 +1,4 @@
 import {useTranslation} from 'react-i18next';
-import {selectGpsStatus} from '../../core/recording/recording.slice';
-import {useAppSelector} from '../../hooks/useCore';
 import {useUnits} from '../../hooks/useUnits';
 import {LiveRoute} from './LiveRoute';
 import {Pager, type Page} from './Pager';
@@ -19,7 +17,7 @@ export function FigurePages() {
   const units = useUnits();
   const hasTwoPods = useLiveValue(run => run.pods.length === 2) ?? false;
   const isWorkout = useLiveValue(run => run.workoutName !== null);
-  const hasRoute = useAppSelector(selectGpsStatus) !== 'off';
+  const hasRoute = useLiveValue(run => run.isLocationUsed);
   const pages: Page[] = [
     {label: t('liveRun.pages.main'), content: <TileGrid tiles={listMainTiles(t, units)} />},
     {label: t('liveRun.pages.form'), content: <TileGrid tiles={listFormTiles(t, hasTwoPods)} />},

@@ -30,7 +30,7 @@ function ActiveRunView() {
         {paddingTop: insets.top, paddingBottom: Math.max(insets.bottom, spacing.sm)},
       ]}>
       <StatusRow />
-      <BannerSlot hasSaveFailed={stopFlow.hasSaveFailed} />
+      <BannerSlot />
       <PaceHero />
       <FigurePages />
       <RunControls stopFlow={stopFlow} />

@@ -3,8 +3,6 @@ import {StyleSheet, View} from 'react-native';
 import {Icon} from '../../components/Icon';
 import {MetricText} from '../../components/MetricText';
 import {Text} from '../../components/Text';
-import {selectGpsStatus} from '../../core/recording/recording.slice';
-import {useAppSelector} from '../../hooks/useCore';
 import {useLayoutSize} from '../../hooks/useLayoutSize';
 import {useUnits} from '../../hooks/useUnits';
 import {colors, MAX_FONT_SCALE, radii, spacing, typography} from '../../theme';
@@ -84,7 +82,7 @@ function PaceValue({fontSize}: {fontSize: number}) {
 export function PaceHero() {
   const [{height}, handleLayout] = useLayoutSize();
   const isWorkout = useLiveValue(run => run.workoutName !== null);
-  const hasRoute = useAppSelector(selectGpsStatus) !== 'off';
+  const hasRoute = useLiveValue(run => run.isLocationUsed);
   const isSplit = isWorkout || hasRoute;
   const fontSize = Math.min(
     isSplit ? SPLIT_PACE_FONT_SIZE : typography.hero.fontSize,

@@ -2,7 +2,7 @@ import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Button} from '../../components/Button';
-import {useCore} from '../../hooks/useCore';
+import {useAppSelector, useCore} from '../../hooks/useCore';
 import {spacing, typography} from '../../theme';
 import {MAIN_CONTROL_SIZE, RoundControl} from './RoundControl';
 import {StopControl} from './StopControl';
@@ -30,6 +30,7 @@ export function RunControls({stopFlow}: {stopFlow: StopFlow}) {
   const {recording} = useCore();
   const phase = useLiveValue(run => run.phase);
   const hasStep = useLiveValue(run => run.figures.stepProgress !== null);
+  const hasSaveFailed = useAppSelector(state => state.recording.hasSaveFailed);
   const isPaused = phase === 'paused';
   const markLap = useControlPress(() => recording.markLap());
   const togglePause = useControlPress(() =>
@@ -40,10 +41,10 @@ export function RunControls({stopFlow}: {stopFlow: StopFlow}) {
     return (
       <View style={[styles.controls, styles.saving]}>
         <Button
-          variant={stopFlow.hasSaveFailed ? 'accent' : 'onDark'}
-          label={t(stopFlow.hasSaveFailed ? 'common.tryAgain' : 'liveRun.controls.saving')}
-          isLoading={!stopFlow.hasSaveFailed}
-          onPress={stopFlow.saveRun}
+          variant={hasSaveFailed ? 'accent' : 'onDark'}
+          label={t(hasSaveFailed ? 'common.tryAgain' : 'liveRun.controls.saving')}
+          isLoading={!hasSaveFailed}
+          onPress={stopFlow.retryEnding}
         />
       </View>
     );

@@ -61,6 +61,7 @@ export function StatusRow() {
   const {t} = useTranslation();
   const mode = useLiveValue(run => run.mode);
   const title = useLiveValue(run => run.workoutName ?? t(`common.modes.${run.mode}`));
+  const isRunning = useLiveValue(run => run.phase !== 'saving');
   const gpsStatus = useAppSelector(selectGpsStatus);
   const pods = useAppSelector(selectPairedPods);
   const gpsText = t(`liveRun.gps.${gpsStatus}`);
@@ -75,7 +76,7 @@ export function StatusRow() {
         style={styles.title}>
         {title}
       </Text>
-      {mode === 'outdoor' && (
+      {mode === 'outdoor' && isRunning && (
         <StatusChip text={gpsText} label={gpsText} color={GPS_COLORS[gpsStatus]} />
       )}
       {pods.map(pod => (

@@ -1,40 +1,30 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
-import {showToast} from '../../components/Toast';
-import {selectHasWriteFailure} from '../../core/app/app.slice';
 import {selectIsRunTooShort} from '../../core/recording/recording.selectors';
-import {useAppSelector, useCore} from '../../hooks/useCore';
-import {useLiveValue} from './useLiveValue';
+import {useCore} from '../../hooks/useCore';
 
+type Ending = 'finishRun' | 'discardRun';
 type StopPrompt = 'confirm' | 'distanceMissing' | 'tooShort';
 
 export type StopFlow = ReturnType<typeof useStopFlow>;
 
 /** The questions between Stop and a saved or discarded run. Recording continues meanwhile. */
 export function useStopFlow() {
-  const {t} = useTranslation();
   const {recording, getState} = useCore();
   const [prompt, setPrompt] = useState<StopPrompt | null>(null);
-  const [saveStatus, setSaveStatus] = useState<'idle' | 'pending' | 'failed'>('idle');
-  const isStopped = useLiveValue(run => run.phase === 'saving') ?? false;
-  const hasWriteFailure = useAppSelector(selectHasWriteFailure);
+  const [ending, setEnding] = useState<Ending>('finishRun');
 
-  function saveRun() {
+  function endRun(chosenEnding: Ending) {
     setPrompt(null);
-    setSaveStatus('pending');
-    recording.finishRun().catch(() => setSaveStatus('failed'));
-  }
-
-  function discardRun() {
-    setPrompt(null);
-    recording.discardRun().catch(() => showToast(t('liveRun.tooShort.failed'), 'error'));
+    setEnding(chosenEnding);
+    // A failure sets `hasSaveFailed`, for which the screen shows a banner and the retry.
+    recording[chosenEnding]().catch(() => undefined);
   }
 
   function saveUnlessTooShort() {
     if (selectIsRunTooShort(getState())) {
       setPrompt('tooShort');
     } else {
-      saveRun();
+      endRun('finishRun');
     }
   }
 
@@ -49,13 +39,12 @@ export function useStopFlow() {
 
   return {
     prompt,
-    // At the duration limit the controller saves the run, and a failure shows only in the store.
-    hasSaveFailed: isStopped && (saveStatus === 'idle' ? hasWriteFailure : saveStatus === 'failed'),
     confirmStop: () => setPrompt('confirm'),
     closePrompt: () => setPrompt(null),
     stopRun,
     saveUnlessTooShort,
-    saveRun,
-    discardRun,
+    saveRun: () => endRun('finishRun'),
+    discardRun: () => endRun('discardRun'),
+    retryEnding: () => endRun(ending),
   };
 }

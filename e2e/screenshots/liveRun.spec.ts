@@ -1,0 +1,77 @@
+import type {Workout} from '../../src/domain/workouts/workout';
+import {test} from '../support/fixtures';
+
+const KM_ONLY = {units: ['km' as const]};
+
+const WORKOUT: Workout = {
+  id: 'intervals',
+  name: '6 × 400 m',
+  warmUp: {end: {type: 'lap'}, targetPace: null},
+  blocks: [
+    {
+      repetitionCount: 6,
+      work: {
+        end: {type: 'distance', distanceM: 400},
+        targetPace: {fastestSPerKm: 240, slowestSPerKm: 260},
+      },
+      recovery: {end: {type: 'time', durationS: 90}, targetPace: null},
+    },
+  ],
+  coolDown: null,
+};
+
+test.beforeEach(async ({app}) => {
+  await app.openAsGuest();
+  await app.pairPods();
+  await app.freezeTime(3.36);
+});
+
+test('a treadmill run', async ({app, page, capture}) => {
+  await app.startRun('treadmill');
+  await app.fastForward(20);
+  await app.holdStopButton();
+  await capture('live-too-short', KM_ONLY);
+  await page.getByRole('button', {name: 'Back to my run'}).click();
+  await app.fastForward(614);
+  await capture('live');
+  await page.getByRole('tab', {name: 'Running form'}).click();
+  await page.getByRole('button', {name: 'Lap', exact: true}).click();
+  await capture('live-form-page', KM_ONLY);
+  await app.fastForward(40);
+  await page.getByRole('tab', {name: 'Lap figures'}).click();
+  await page.getByRole('button', {name: 'Pause'}).click();
+  await capture('live-paused-lap-page', KM_ONLY);
+});
+
+test('an outdoor run with faults', async ({app, page, capture}) => {
+  await app.updateRunner({hasGpsSignal: false});
+  await app.startRun('outdoor');
+  await app.fastForward(2);
+  await capture('live-finding-gps', KM_ONLY);
+  await app.updateRunner({hasGpsSignal: true});
+  await app.fastForward(900);
+  await app.updateRunner({hasGpsSignal: false});
+  await app.fastForward(8);
+  await capture('live-location-lost');
+  await page.evaluate(() => window.instep.services.bluetooth.setAdapterState('off'));
+  await app.fastForward(8);
+  await capture('live-bluetooth-off', KM_ONLY);
+  await app.holdStopButton();
+  await capture('live-distance-missing', KM_ONLY);
+  await app.relaunch(1200);
+  await capture('live-recovery', KM_ONLY);
+});
+
+test('a workout', async ({app, page, capture}) => {
+  await page.evaluate(
+    workout =>
+      window.instep.core.recording.startRun({mode: 'outdoor', workout, isLocationUsed: true}),
+    WORKOUT,
+  );
+  await app.fastForward(120);
+  await capture('live-workout-warm-up', KM_ONLY);
+  await app.updateRunner({speedMps: 4});
+  await page.getByRole('button', {name: 'Next step'}).click();
+  await app.fastForward(40);
+  await capture('live-workout-step');
+});
