@@ -1,4 +1,4 @@
-import {buildRun} from '../../../dev/testing/builders';
+import {buildRun, buildSamples} from '../../../dev/testing/builders';
 import {createTestCore, restartTestCore} from '../../../dev/testing/createTestCore';
 import {settingsChanged} from '../settings/settings.slice';
 import {correctRun, getDistanceScale, undoCorrection} from './correction';
@@ -11,6 +11,7 @@ function getRun(core) {
 
 async function createCorrectedCore({shouldRemember = false} = {}) {
   const core = await createTestCore();
+  await core.chunkStore.writeSamples('run-1', buildSamples(buildRun()));
   core.dispatch(runsAdded([buildRun()]));
   await core.dispatch(correctRun(getRun(core), 1.1, {shouldRemember}));
   return core;
