@@ -63,7 +63,8 @@ export const runDetail = {
     promptDetail: 'Enter the distance it showed',
     applied: 'Corrected by {{change}}%',
     appliedDetail: 'The pod measured {{distance}}',
-    explanation: 'The pod measured {{distance}}. Distance, pace, stride and splits will follow what you enter.',
+    explanation:
+      'The pod measured {{distance}}. Distance, pace, stride and splits will follow what you enter.',
     field: 'Treadmill distance',
     outOfRange: 'That’s more than 15% from the pod’s distance. Enter {{min}} to {{max}} {{unit}}.',
     preview: '{{change}}%, for an average pace of {{pace}}',

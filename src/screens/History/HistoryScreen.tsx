@@ -20,6 +20,7 @@ import {RunRow} from './RunRow';
 import {TrendsView} from './Trends/TrendsView';
 
 const VIEWS = ['runs', 'trends'] as const;
+type HistoryView = (typeof VIEWS)[number];
 
 /** A month's card is cut into rows, so that the list can virtualize within a month. */
 type HistoryItem = {key: string} & ({month: HistoryMonth} | {run: Run; isLast: boolean});
@@ -68,7 +69,7 @@ function NoRuns() {
 export function HistoryScreen() {
   const {t} = useTranslation();
   const padding = useScreenPadding();
-  const [view, setView] = useState<(typeof VIEWS)[number]>('runs');
+  const [view, setView] = useState<HistoryView>('runs');
   const months = useAppSelector(selectHistoryMonths);
   const items = useMemo(() => (view === 'runs' ? listItems(months) : []), [months, view]);
   const {isSyncing, requestSync, signInPrompt} = useManualSync();
@@ -105,7 +106,7 @@ export function HistoryScreen() {
           />
         }
         ListHeaderComponent={
-          <SegmentedControl
+          <SegmentedControl<HistoryView>
             variant="onGradient"
             label={t('history.viewLabel')}
             options={VIEWS.map(value => ({value, label: t(`history.views.${value}`)}))}

@@ -19,10 +19,16 @@ import {
 } from '../../core/runs/correction';
 import type {Run} from '../../domain/runs/run';
 import {getAveragePace} from '../../domain/summary/formulas';
+import type {Units} from '../../domain/units';
 import {useAppDispatch, useAppSelector} from '../../hooks/useCore';
 import {useUnits} from '../../hooks/useUnits';
-import {formatDistance, formatDistanceWithUnit, formatPaceWithUnit, getDistanceUnit} from '../../utils/formatFigures';
-import {parseCorrection} from './correctionForm';
+import {
+  formatDistance,
+  formatDistanceWithUnit,
+  formatPaceWithUnit,
+  getDistanceUnit,
+} from '../../utils/formatFigures';
+import {parseCorrection, type ParsedCorrection} from './correctionForm';
 
 const MAX_DISTANCE_LENGTH = 16;
 
@@ -35,6 +41,7 @@ export function CorrectionSheet({run, onClose}: {run: Run; onClose(): void}) {
   const [status, setStatus] = useState<'editing' | 'saving' | 'failed'>('editing');
   const isCorrected = run.distanceScale !== 1;
   const podDistanceM = getPodDistanceM(run);
+  const initialDistance = isCorrected ? formatDistance(run.distanceM, units) : '';
 
   async function saveChange(change: AppThunk<Promise<void>>, successMessage: string) {
     setStatus('saving');
@@ -47,30 +54,40 @@ export function CorrectionSheet({run, onClose}: {run: Run; onClose(): void}) {
     }
   }
 
+  /** The prefilled distance is rounded, so leaving it as it is keeps the exact scale. */
+  function readCorrection(distance: string, treadmillUnits: Units): ParsedCorrection {
+    return isCorrected && distance === initialDistance && treadmillUnits === units
+      ? {distanceScale: run.distanceScale}
+      : parseCorrection(distance, run, treadmillUnits);
+  }
+
   const form = useFormik({
     initialValues: {
-      distance: isCorrected ? formatDistance(run.distanceM, units) : '',
+      distance: initialDistance,
       treadmillUnits: units,
       shouldRemember: isCorrectionRemembered(run, treadmillScale),
     },
     validate({distance, treadmillUnits}) {
-      const {error} = parseCorrection(distance, run, treadmillUnits);
+      const {error} = readCorrection(distance, treadmillUnits);
       return error === undefined ? {} : {distance: error};
     },
     async onSubmit({distance, treadmillUnits, shouldRemember}) {
-      const {distanceScale = run.distanceScale} = parseCorrection(distance, run, treadmillUnits);
+      const {distanceScale = run.distanceScale} = readCorrection(distance, treadmillUnits);
       const change = correctRun(run, distanceScale, {shouldRemember});
       await saveChange(change, t('runDetail.correction.saved'));
     },
   });
   const {distance, treadmillUnits, shouldRemember} = form.values;
-  const {distanceScale} = parseCorrection(distance, run, treadmillUnits);
+  const {distanceScale} = readCorrection(distance, treadmillUnits);
   const preview =
     distanceScale === undefined
       ? undefined
       : t('runDetail.correction.preview', {
           change: formatChange((distanceScale - 1) * 100, 1),
-          pace: formatPaceWithUnit(getAveragePace(run.durationS, podDistanceM * distanceScale), units),
+          pace: formatPaceWithUnit(
+            getAveragePace(run.durationS, podDistanceM * distanceScale),
+            units,
+          ),
         });
 
   return (

@@ -63,7 +63,9 @@ function listStats(run: Run, summary: RunSummary | undefined): Stat[] {
       }
     : {
         label: i18n.t('runDetail.elapsed'),
-        value: formatDuration(run.pauses.reduce((sum, pause) => sum + pause.durationS, run.durationS)),
+        value: formatDuration(
+          run.pauses.reduce((sum, pause) => sum + pause.durationS, run.durationS),
+        ),
       };
   return [...stats, thirdStat];
 }
@@ -79,7 +81,11 @@ function SyncFailureBanner({run}: {run: Run}) {
           icon="cloud-alert-outline"
           title={t('runDetail.syncFailed.title')}
           message={t('runDetail.syncFailed.message')}
-          action={{label: t('runDetail.syncFailed.action'), isLoading: isSyncing, onPress: requestSync}}
+          action={{
+            label: t('runDetail.syncFailed.action'),
+            isLoading: isSyncing,
+            onPress: requestSync,
+          }}
         />
       )}
       <SyncSignInDialog {...signInPrompt} />
@@ -107,7 +113,10 @@ function NotesRow({notes, onPress}: {notes: string; onPress(): void}) {
     return <ListRow icon="pencil-outline" title={t('runDetail.addNotes')} onPress={onPress} />;
   }
   return (
-    <Touchable aria-label={t('runDetail.notesLabel', {notes})} onPress={onPress} style={styles.notes}>
+    <Touchable
+      aria-label={t('runDetail.notesLabel', {notes})}
+      onPress={onPress}
+      style={styles.notes}>
       <IconBadge icon="pencil-outline" />
       <Text numberOfLines={NOTES_PREVIEW_LINE_COUNT} style={styles.notesText}>
         {notes}
@@ -166,6 +175,11 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
   },
   rows: {gap: spacing.sm, marginVertical: -spacing.xs},
-  notes: {flexDirection: 'row', alignItems: 'center', gap: spacing.md, minHeight: sizes.touchTarget},
+  notes: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: sizes.touchTarget,
+  },
   notesText: {flex: 1},
 });

@@ -6,8 +6,7 @@ import {formatDistance, formatNumber, getDistanceUnit} from '../../utils/formatF
 import {getNumberError, normalizeTypedText, parseNumber} from '../../utils/parseNumber';
 
 export type ParsedCorrection =
-  | {distanceScale: number; error?: undefined}
-  | {distanceScale?: undefined; error: string};
+  {distanceScale: number; error?: undefined} | {distanceScale?: undefined; error: string};
 
 const UNIT_SUFFIXES: {pattern: RegExp; units: Units}[] = [
   {pattern: / ?kms?$|k$/i, units: 'km'},
