@@ -135,11 +135,11 @@ describe('factor', () => {
 
 describe('raw distance', () => {
   it('is within 5 cm wherever Start and Stop fall between packets', async () => {
-    const arbitraries = [fc.nat(999), fc.nat(999), fc.constantFrom(0, 4), fc.constantFrom(0, 4)];
+    const arbitraries = [fc.nat(1999), fc.nat(999), fc.constantFrom(0, 4), fc.constantFrom(0, 4)];
     await fc.assert(
       fc.asyncProperty(...arbitraries, async (startMs, stopMs, speedBeforeMps, speedAfterMps) => {
         const track = await createTrack();
-        await track.move(1000 + startMs, speedBeforeMps);
+        await track.move(startMs, speedBeforeMps);
 
         track.startCalibration();
         await track.move(5000 + stopMs, 4);

@@ -29,15 +29,29 @@ function isCurrent(odometer: PodOdometer, timeS: number) {
   return timeS - odometer.timeS <= MAX_PACKET_INTERVAL_S;
 }
 
-/**
- * The part of `movement` that lies before `timeS`. It follows the speed of the earlier packet and
- * not the movement's mean speed, which would misplace the first step of a standing start.
- */
+/** The part of `movement` before `timeS`, at the speed of the packet that precedes it. */
 function getDistanceBeforeM(movement: Movement, previous: PodOdometer, timeS: number) {
   if (timeS >= movement.endS) {
     return movement.distanceM;
   }
   return Math.min(movement.distanceM, previous.speedMps * Math.max(0, timeS - movement.startS));
+}
+
+/**
+ * The speed often changes at Start, so a movement's mean speed would misplace most of a step. The
+ * part after Start follows the speed of the packet after it, unless a dropout lies in between.
+ */
+function getDistanceBeforeStartM(
+  movement: Movement,
+  previous: PodOdometer,
+  odometer: PodOdometer,
+  startS: number,
+) {
+  const isStartInside = movement.startS < startS && startS < movement.endS;
+  if (isStartInside && isCurrent(previous, movement.endS)) {
+    return Math.max(0, movement.distanceM - odometer.speedMps * (movement.endS - startS));
+  }
+  return getDistanceBeforeM(movement, previous, startS);
 }
 
 /** `odometer` holds the pod's last packet before Start, if there was one. */
@@ -86,7 +100,7 @@ function addMovement(
   movement: Movement,
 ): CalibrationMeter {
   const {startS, stopS} = meter;
-  const earlierM = meter.distanceM - getDistanceBeforeM(movement, previous, startS);
+  const earlierM = meter.distanceM - getDistanceBeforeStartM(movement, previous, odometer, startS);
   if (stopS === null || odometer.timeS < stopS) {
     return {...meter, odometer, distanceM: earlierM + movement.distanceM};
   }

@@ -40,9 +40,3 @@ export interface PodReadingEvent {
   reading: PodReading;
   isFirstOfConnection: boolean;
 }
-
-const LOW_BATTERY_PCT = 15;
-
-export function isBatteryLow({batteryPct}: Pick<Pod, 'batteryPct'>) {
-  return batteryPct !== null && batteryPct <= LOW_BATTERY_PCT;
-}

@@ -14,7 +14,8 @@ import {Text} from '../../components/Text';
 import {unpairPod} from '../../core/pods/pods.thunks';
 import {selectPodStatus, type PodStatus} from '../../core/pods/podStatus.slice';
 import {FACTOR_DECIMALS} from '../../domain/calibration/calibrationFactor';
-import {isBatteryLow, type Pod} from '../../domain/pods/pod';
+import {isBatteryLow} from '../../domain/pods/battery';
+import type {Pod} from '../../domain/pods/pod';
 import {useAppDispatch, useAppSelector, useCore} from '../../hooks/useCore';
 import {scaleSize, spacing} from '../../theme';
 import {formatDate, toLocalMoment} from '../../utils/formatDate';
@@ -123,7 +124,7 @@ export function PodCard({pod, isLocked}: {pod: Pod; isLocked: boolean}) {
           {t('device.pod.searchingHint')}
         </Text>
       )}
-      {isBatteryLow(pod) && (
+      {isBatteryLow(pod.batteryPct) && (
         <Banner tone="warning" icon="battery-low" message={t('device.pod.lowBattery')} />
       )}
       {status.ignoredPacketCount > 0 && (
