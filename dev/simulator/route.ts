@@ -3,7 +3,7 @@ import {createDrift, createRandom, type Random} from './random';
 
 const START = {lat: 47.3667, lon: 8.545};
 const METERS_PER_DEGREE = 111_195;
-const CORNER_COUNT = 7;
+const CORNER_COUNT = 9;
 const SUBDIVISION_COUNT = 3;
 
 interface Point {
@@ -11,13 +11,16 @@ interface Point {
   y: number;
 }
 
+/** A long, bent outline: out along one path and back along another. */
 function createCorners(random: Random): Point[] {
-  const stretch = random.getBetween(1.2, 2);
+  const bend = random.getBetween(0.7, 1.3);
   const rotationRad = random.getBetween(0, 2 * Math.PI);
+  const [cos, sin] = [Math.cos(rotationRad), Math.sin(rotationRad)];
   const corners = Array.from({length: CORNER_COUNT}, (_, index) => {
-    const angleRad = rotationRad + (2 * Math.PI * index) / CORNER_COUNT;
-    const radius = random.getBetween(0.35, 1);
-    return {x: stretch * radius * Math.cos(angleRad), y: radius * Math.sin(angleRad)};
+    const angleRad = (2 * Math.PI * index) / CORNER_COUNT;
+    const along = Math.cos(angleRad) * random.getBetween(0.8, 1.1);
+    const across = Math.sin(angleRad) * random.getBetween(0.15, 0.55) + bend * along ** 2;
+    return {x: along * cos - across * sin, y: along * sin + across * cos};
   });
   return [...corners, ...corners.slice(0, 1)];
 }
