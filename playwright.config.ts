@@ -26,11 +26,12 @@ export default defineConfig({
   },
   projects: [
     {name: 'e2e', testIgnore: '**/e2e/screenshots/**'},
-    {
-      name: 'screenshots',
+    // The theme scales its sizes once, at launch, so each screen size needs a run of its own.
+    ...Object.entries(VIEWPORTS).map(([size, viewport]) => ({
+      name: `screenshots-${size}`,
       testDir: 'e2e/screenshots',
       timeout: 600_000,
-      use: {deviceScaleFactor: 2},
-    },
+      use: {viewport, deviceScaleFactor: 2},
+    })),
   ],
 });

@@ -35,7 +35,14 @@ export function PreviewPage() {
     <main className="preview-page">
       <div className="phone-column">
         <div className="phone" style={{width: width * scale, height: height * scale}}>
-          <iframe ref={frameRef} title="Instep" src="app.html" style={{width, height, scale}} />
+          {/* The theme scales its sizes at launch, so a new size relaunches the app. */}
+          <iframe
+            key={sizeName}
+            ref={frameRef}
+            title="Instep"
+            src="app.html"
+            style={{width, height, scale}}
+          />
         </div>
         <Choice label="Screen" options={SIZE_LABELS} value={sizeName} onChange={setSizeName} />
       </div>

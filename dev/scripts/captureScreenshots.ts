@@ -9,10 +9,8 @@ if (args.includes(QUICK_FLAG)) {
   process.env.SCREENSHOT_UNITS ??= 'km';
 }
 
-runScript(manageService =>
-  runPlaywright(
-    manageService,
-    'screenshots',
-    args.filter(arg => arg !== QUICK_FLAG),
-  ),
-);
+const sizes = (process.env.SCREENSHOT_SIZES ?? 'large,small').split(',');
+const projectArgs = sizes.map(size => `--project=screenshots-${size}`);
+const filterArgs = args.filter(arg => arg !== QUICK_FLAG);
+
+runScript(manageService => runPlaywright(manageService, [...projectArgs, ...filterArgs]));

@@ -1,4 +1,6 @@
 import {runPlaywright} from './runPlaywright';
 import {runScript} from './runScript';
 
-runScript(manageService => runPlaywright(manageService, 'e2e', process.argv.slice(2)));
+runScript(manageService =>
+  runPlaywright(manageService, ['--project=e2e', ...process.argv.slice(2)]),
+);

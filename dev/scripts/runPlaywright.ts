@@ -8,11 +8,11 @@ import {switchToTestPorts} from './testPorts';
 /** Matches the tag `@firebase` in Playwright's JSON report. */
 const FIREBASE_TAG_PATTERN = /"tags": \[[^\]]*"@?firebase"/;
 
-/** Runs one Playwright project. Starts the emulators only if a selected test is tagged @firebase. */
-export async function runPlaywright(manageService: ManageService, project: string, args: string[]) {
+/** Runs Playwright. Starts the emulators only if a selected test is tagged @firebase. */
+export async function runPlaywright(manageService: ManageService, args: string[]) {
   getChromiumLaunchOptions();
   const {portOffset, ports} = switchToTestPorts();
-  const testArgs = ['test', `--project=${project}`, ...args];
+  const testArgs = ['test', ...args];
 
   async function startEmulatorsIfNeeded() {
     const testList = await readToolOutput('playwright', [...testArgs, '--list', '--reporter=json']);

@@ -72,15 +72,18 @@ async function saveFullLength(page: Page, size: Size, filePath: string) {
     await page.setViewportSize({width, height: Math.min(height + overflowPx, MAX_FULL_HEIGHT_PX)});
     await waitForLayout(page);
     await page.screenshot({path: filePath});
+    await page.setViewportSize(VIEWPORTS[size]);
+    await waitForLayout(page);
   }
 }
 
-/** Writes screenshots/<name>-<size>-<units>[-full].png, then restores the size and the units. */
+/** Writes screenshots/<name>-<size>-<units>[-full].png at the page's size, in each of the units. */
 export async function captureScreen(app: AppDriver, name: string, options: CaptureOptions = {}) {
   const {page} = app;
-  const sizes = filterByVariable(options.sizes ?? ['large', 'small'], 'SCREENSHOT_SIZES');
-  const unitsList = filterByVariable(options.units ?? ['km', 'mi'], 'SCREENSHOT_UNITS');
-  const initialViewport = page.viewportSize() ?? VIEWPORTS.large;
+  const size = page.viewportSize()?.width === VIEWPORTS.small.width ? 'small' : 'large';
+  if (options.sizes && !options.sizes.includes(size)) {
+    return;
+  }
   const initialUnits = await page.evaluate(() => window.instep.core.getState().profile.units);
   let currentUnits = initialUnits;
 
@@ -91,20 +94,15 @@ export async function captureScreen(app: AppDriver, name: string, options: Captu
     }
   }
 
-  for (const units of unitsList) {
+  for (const units of filterByVariable(options.units ?? ['km', 'mi'], 'SCREENSHOT_UNITS')) {
+    const pathPrefix = path.join(PROJECT_DIRECTORY, 'screenshots', `${name}-${size}-${units}`);
     await showUnits(units);
-    for (const size of sizes) {
-      const pathPrefix = path.join(PROJECT_DIRECTORY, 'screenshots', `${name}-${size}-${units}`);
-      await page.setViewportSize(VIEWPORTS[size]);
-      await waitForLayout(page);
-      await page.screenshot({path: `${pathPrefix}.png`});
-      if (options.isFullLength ?? true) {
-        await saveFullLength(page, size, `${pathPrefix}-full.png`);
-      }
+    await waitForLayout(page);
+    await page.screenshot({path: `${pathPrefix}.png`});
+    if (options.isFullLength ?? true) {
+      await saveFullLength(page, size, `${pathPrefix}-full.png`);
     }
   }
   await showUnits(initialUnits);
-  await page.setViewportSize(initialViewport);
-  await waitForLayout(page);
   expect.soft(await listAccessibilityViolations(page), `accessibility of ${name}`).toEqual([]);
 }
