@@ -1,0 +1,102 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Banner} from '../../../components/Banner';
+import {Card} from '../../../components/Card';
+import type {ValueAxis} from '../../../components/charts/chartAxes';
+import {Text} from '../../../components/Text';
+import {
+  buildBalanceTrend,
+  findPersistentImbalances,
+  listBalanceMetrics,
+} from '../../../core/trends/balanceTrend';
+import type {BucketFigures} from '../../../core/trends/gaitTrend';
+import {MAX_BALANCED_DIFFERENCE_PCT} from '../../../domain/summary/formulas';
+import type {BalanceMetric, Series} from '../../../domain/summary/summary';
+import {formatNumber, NO_VALUE} from '../../../utils/formatFigures';
+import {getMetricLabel} from '../../../utils/formatMetric';
+import {BucketChart, type PeriodProps} from './BucketChart';
+import {MetricChips} from './MetricChips';
+
+const BALANCED_RANGE = {
+  min: 50 - MAX_BALANCED_DIFFERENCE_PCT / 2,
+  max: 50 + MAX_BALANCED_DIFFERENCE_PCT / 2,
+};
+const MAX_DESCRIBED_IMBALANCE_COUNT = 3;
+
+/** Centered on an even share. */
+function createShareAxis(leftPcts: Series): ValueAxis {
+  const maxOffset = Math.max(...leftPcts.map(leftPct => Math.abs((leftPct ?? 50) - 50)));
+  const extent = Math.max(MAX_BALANCED_DIFFERENCE_PCT, Math.ceil(maxOffset));
+  return {bottom: 50 - extent, top: 50 + extent, ticks: [50 - extent, 50, 50 + extent]};
+}
+
+interface BalanceTrendCardProps extends PeriodProps {
+  bucketFigures: BucketFigures;
+}
+
+export function BalanceTrendCard({bucketFigures, ...periodProps}: BalanceTrendCardProps) {
+  const {t} = useTranslation();
+  const [chosenMetric, setChosenMetric] = useState<BalanceMetric>();
+  const figuresNewestFirst = [...bucketFigures].reverse().flat();
+  const imbalances = findPersistentImbalances(figuresNewestFirst);
+  const metrics = [
+    ...new Set([...imbalances.map(({metric}) => metric), ...listBalanceMetrics(figuresNewestFirst)]),
+  ];
+  const metric = metrics.find(candidate => candidate === chosenMetric) ?? metrics[0];
+
+  if (!metric) {
+    return (
+      <Card title={t('trends.balance.title')}>
+        <Text color="textSecondary">{t('trends.balance.empty')}</Text>
+      </Card>
+    );
+  }
+
+  const leftPcts = buildBalanceTrend(bucketFigures, metric);
+  const sentences = imbalances
+    .slice(0, MAX_DESCRIBED_IMBALANCE_COUNT)
+    .map(({side, metric: imbalancedMetric, ...counts}) =>
+      t(`trends.balance.persistent.${side}`, {metric: getMetricLabel(imbalancedMetric), ...counts}),
+    );
+
+  function describeBucket(index: number) {
+    const leftPct = leftPcts[index] ?? null;
+    if (leftPct === null) {
+      return {value: NO_VALUE, remark: t('trends.balance.noRuns')};
+    }
+    const left = formatNumber(leftPct, 1);
+    const right = formatNumber(100 - Number(left), 1);
+    return {value: `${left} / ${right}`, unit: t('trends.balance.shareUnit')};
+  }
+
+  return (
+    <Card title={t('trends.balance.title')}>
+      {sentences.length > 0 && (
+        <Banner
+          tone="warning"
+          title={t('trends.balance.persistentTitle')}
+          message={[...sentences, t('trends.balance.swapHint')].join(' ')}
+        />
+      )}
+      <MetricChips
+        label={t('trends.balance.metric')}
+        metrics={metrics}
+        value={metric}
+        onChange={setChosenMetric}
+      />
+      <BucketChart
+        {...periodProps}
+        variant="line"
+        label={t('trends.balance.title')}
+        values={leftPcts}
+        axis={createShareAxis(leftPcts)}
+        normalRange={BALANCED_RANGE}
+        formatTick={tick => `${tick}%`}
+        describeBucket={describeBucket}
+      />
+      <Text variant="caption" color="textSecondary">
+        {t('trends.balance.hint')}
+      </Text>
+    </Card>
+  );
+}
