@@ -34,7 +34,8 @@ export const trends = {
     change: '{{change}} since {{date}}',
     noChange: 'No change since {{date}}',
     hint: 'Steady running at this pace only, so a faster or slower run doesn’t look like a change of form.',
-    empty: 'There’s no steady running in this period. A minute at an even pace is enough to show here.',
+    empty:
+      'There’s no steady running in this period. A minute at an even pace is enough to show here.',
   },
   balance: {
     title: 'Balance',

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {Banner} from '../../../components/Banner';
 import {Card} from '../../../components/Card';
 import type {ValueAxis} from '../../../components/charts/chartAxes';
+import {formatShares} from '../../../components/run/formatRunValues';
 import {Text} from '../../../components/Text';
 import {
   buildBalanceTrend,
@@ -12,7 +13,7 @@ import {
 import type {BucketFigures} from '../../../core/trends/gaitTrend';
 import {MAX_BALANCED_DIFFERENCE_PCT} from '../../../domain/summary/formulas';
 import type {BalanceMetric, Series} from '../../../domain/summary/summary';
-import {formatNumber, NO_VALUE} from '../../../utils/formatFigures';
+import {NO_VALUE} from '../../../utils/formatFigures';
 import {getMetricLabel} from '../../../utils/formatMetric';
 import {BucketChart, type PeriodProps} from './BucketChart';
 import {MetricChips} from './MetricChips';
@@ -40,7 +41,10 @@ export function BalanceTrendCard({bucketFigures, ...periodProps}: BalanceTrendCa
   const figuresNewestFirst = [...bucketFigures].reverse().flat();
   const imbalances = findPersistentImbalances(figuresNewestFirst);
   const metrics = [
-    ...new Set([...imbalances.map(({metric}) => metric), ...listBalanceMetrics(figuresNewestFirst)]),
+    ...new Set([
+      ...imbalances.map(({metric}) => metric),
+      ...listBalanceMetrics(figuresNewestFirst),
+    ]),
   ];
   const metric = metrics.find(candidate => candidate === chosenMetric) ?? metrics[0];
 
@@ -64,9 +68,8 @@ export function BalanceTrendCard({bucketFigures, ...periodProps}: BalanceTrendCa
     if (leftPct === null) {
       return {value: NO_VALUE, remark: t('trends.balance.noRuns')};
     }
-    const left = formatNumber(leftPct, 1);
-    const right = formatNumber(100 - Number(left), 1);
-    return {value: `${left} / ${right}`, unit: t('trends.balance.shareUnit')};
+    const shares = formatShares(leftPct);
+    return {value: `${shares.leftPct} / ${shares.rightPct}`, unit: t('trends.balance.shareUnit')};
   }
 
   return (

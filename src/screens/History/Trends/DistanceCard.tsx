@@ -48,7 +48,11 @@ export function DistanceCard({buckets, bucketUnit, hasEarlierRuns}: DistanceCard
       <Divider />
       <StatRow
         stats={[
-          {label: t('trends.distance.total'), value: formatDistance(totalDistanceM, units, 1), unit},
+          {
+            label: t('trends.distance.total'),
+            value: formatDistance(totalDistanceM, units, 1),
+            unit,
+          },
           {
             label: t(`trends.distance.average.${bucketUnit}`),
             value: formatDistance(averageDistanceM, units, 1),

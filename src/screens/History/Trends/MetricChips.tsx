@@ -9,7 +9,7 @@ interface MetricChipsProps<Choice> {
   label: string;
   metrics: Choice[];
   value: Choice;
-  onChange(metric: Choice): void;
+  onChange(metric: NoInfer<Choice>): void;
 }
 
 /** One row of choices that scrolls sideways to the edges of its card. */

@@ -28,6 +28,9 @@ export function formatPeriod(buckets: Bucket[], unit: BucketUnit) {
   const range =
     unit === 'week'
       ? {first: formatDate(firstDayMs, 0, 'day'), last: formatDate(lastDayMs, 0, 'date')}
-      : {first: formatMonth(firstDayMs, 'monthFormat'), last: formatMonth(lastDayMs, 'monthFormat')};
+      : {
+          first: formatMonth(firstDayMs, 'monthFormat'),
+          last: formatMonth(lastDayMs, 'monthFormat'),
+        };
   return i18n.t('trends.period.range', range);
 }
