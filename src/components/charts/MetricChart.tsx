@@ -10,7 +10,7 @@ import {
 import {TimeChart, type TimeChartProps} from './TimeChart';
 
 /** In display units. Each is a change that a runner would call real. */
-const MIN_SPANS: Record<Metric, number> = {
+export const MIN_SPANS: Record<Metric, number> = {
   speedMps: 30,
   cadenceSpm: 10,
   strideM: 0.1,

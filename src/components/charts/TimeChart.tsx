@@ -27,7 +27,7 @@ export interface TimeChartProps extends ValueAxisOptions {
 }
 
 /** Native text, since a view capture does not reliably keep the font of SVG text. */
-function AxisLabel(props: TextProps) {
+export function AxisLabel(props: TextProps) {
   return <Text variant="caption" color="textSecondary" allowFontScaling={false} {...props} />;
 }
 

@@ -1,0 +1,98 @@
+import type {Page} from '@playwright/test';
+import type {CaptureOptions} from '../support/captureScreen';
+import {test} from '../support/fixtures';
+import {openRunByTitle, openTrends} from '../support/insights';
+
+const KM_ONLY: CaptureOptions = {units: ['km']};
+const ONE_PICTURE: CaptureOptions = {units: ['km'], sizes: ['large'], isFullLength: false};
+
+/** The control that opens each distinct illustration. */
+const METRIC_CONTROLS = {
+  pace: /^About pace/i,
+  cadence: /^About cadence/i,
+  stride: /^About stride/i,
+  flight: /^Flight time, \d+ ms$/,
+  ratio: /^Vertical ratio, /,
+  pitch: /^Landing pitch, /,
+  roll: /^Landing roll, /,
+  stiffness: /^Leg stiffness, /,
+  speedLoss: /^Speed loss, /,
+  power: /^Posture power, /,
+  impact: /^Impact, /,
+};
+
+function pressButton(page: Page, name: string | RegExp) {
+  return page.getByRole('button', {name}).first().click();
+}
+
+function scrollToCard(page: Page, name: string) {
+  return page.getByRole('heading', {name}).evaluate(heading => heading.scrollIntoView());
+}
+
+/** Makes the stored figures unreadable (`reject`) or keeps them loading (`hang`). */
+function breakFigures(page: Page, fault: 'reject' | 'hang') {
+  return page.evaluate(kind => {
+    window.instep.core.summaryStore.readFigures = () =>
+      kind === 'hang' ? new Promise(() => {}) : Promise.reject(new Error('Storage is unreadable'));
+  }, fault);
+}
+
+test.beforeEach(({app}) => app.openAsGuest());
+
+test('a run among earlier ones', async ({app, page, capture}) => {
+  await app.addTrainingHistory(3);
+  await app.addRun({title: 'Half marathon', durationS: 6450});
+  await openRunByTitle(app, 'Half marathon');
+  for (const [name, heading] of Object.entries({
+    form: 'Running form',
+    fatigue: 'Form under fatigue',
+    efforts: 'Best efforts',
+  })) {
+    await scrollToCard(page, heading);
+    await capture(`insights-${name}`, {isFullLength: false});
+  }
+  await pressButton(page, /^Contact time, \d+ ms/);
+  await capture('insights-sheet');
+});
+
+test('every illustration, on a first short run', async ({app, page, capture}) => {
+  test.slow();
+  await app.addRun({title: 'First run', durationS: 600, sides: ['single']});
+  await openRunByTitle(app, 'First run');
+  await scrollToCard(page, 'Form under fatigue');
+  await capture('insights-fatigue-short', ONE_PICTURE);
+  for (const [name, control] of Object.entries(METRIC_CONTROLS)) {
+    await pressButton(page, control);
+    await capture(`insights-sheet-${name}`, ONE_PICTURE);
+    await pressButton(page, 'Close');
+  }
+});
+
+test('trends', async ({app, page, capture}) => {
+  await app.addTrainingHistory();
+  await openTrends(app);
+  await capture('trends-weeks');
+  await page.getByRole('radio', {name: 'Monthly'}).click();
+  await capture('trends-months', KM_ONLY);
+});
+
+test('trends with few runs', async ({app, page, capture}) => {
+  await app.addRun({daysAgo: 100, contactLeftPct: 53});
+  await openTrends(app);
+  await capture('trends-too-few', KM_ONLY);
+  await app.addRun({daysAgo: 108, contactLeftPct: 52.4});
+  await app.addRun({daysAgo: 122, contactLeftPct: 52.8});
+  await capture('trends-empty-period', KM_ONLY);
+  await pressButton(page, 'Earlier period');
+  await capture('trends-imbalance', KM_ONLY);
+});
+
+test('trends that load or fail', async ({app, page, capture}) => {
+  await app.addTrainingHistory(1);
+  await breakFigures(page, 'hang');
+  await openTrends(app);
+  await capture('trends-loading', KM_ONLY);
+  await breakFigures(page, 'reject');
+  await page.getByRole('radio', {name: 'Monthly'}).click();
+  await capture('trends-error', KM_ONLY);
+});
