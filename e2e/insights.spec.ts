@@ -38,7 +38,9 @@ test('Trends shows distance, a lasting imbalance and the run that set a record',
 
   await expect(page.getByLabel('Total, 8.5 km')).toBeVisible();
   await expect(page.getByText('5:00–5:20 /km')).toBeVisible();
-  await expect(page.getByText('Contact time was higher on the left in 3 of the last 3')).toBeVisible();
+  await expect(
+    page.getByText('Contact time was higher on the left in 3 of the last 3'),
+  ).toBeVisible();
   await page.getByRole('button', {name: '1 km, 4:10'}).click();
   await expect(page.getByRole('heading', {name: 'Tempo'})).toBeVisible();
   await expect(page.getByText('Record', {exact: true})).toHaveCount(2);
