@@ -128,3 +128,9 @@ export function sendShareImage(
     }
   };
 }
+
+/** Shows the system prompt if it still can. Resolves to whether images may be saved. */
+export function requestAlbumAccess(): AppThunk<Promise<boolean>> {
+  return async (_dispatch, _getState, {services}) =>
+    (await services.permissions.requestPermission('photos')) === 'granted';
+}

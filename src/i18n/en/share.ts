@@ -1,1 +1,41 @@
-export const share = {};
+export const share = {
+  title: 'Share',
+  showRoute: 'Include route',
+  showRouteDetail: 'Shows others where you ran',
+  toChatApp: 'Share to chat app',
+  toAlbum: 'Save to album',
+  more: 'More',
+  creating: 'Creating your image…',
+  ready: 'Your image is ready',
+  saved: 'Saved to your album',
+  failed: {
+    notSaved: 'The image wasn’t saved',
+    notSent: 'The image wasn’t sent',
+    message: 'Check that your phone has free space, then try again.',
+  },
+  tooLarge: {
+    title: 'Over the {{limitMb}} MB limit',
+    message: 'Image too large: save to album, then send from the chat app',
+  },
+  permission: {
+    title: 'Allow access to photos',
+    message:
+      'Instep needs your permission to add this image to your album. Allow it in Settings, then save again.',
+  },
+  chatApps: {
+    title: 'Send with',
+    names: {whatsApp: 'WhatsApp', telegram: 'Telegram', messenger: 'Messenger', viber: 'Viber'},
+    noneTitle: 'No chat app found',
+    noneMessage:
+      'WhatsApp, Telegram, Messenger and Viber aren’t on this phone. You can send the image with any other app.',
+    other: 'Choose another app',
+  },
+  image: {
+    routeLabel: 'Outline of the route',
+    averagePace: 'Average pace',
+    form: 'Running form',
+    splitRange: '{{unit}} {{first}}–{{last}}',
+    splitLegend: 'Pace in {{unit}}. Deeper blue is faster.',
+    tagline: 'Measured at the foot, step by step',
+  },
+} as const;
