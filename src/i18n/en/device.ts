@@ -17,7 +17,7 @@ export const device = {
     },
     off: {
       title: 'Bluetooth is off',
-      message: 'Turn it on to find and connect your pods. Instep carries on by itself.',
+      message: 'Turn it on to find and connect your pods. Instep reconnects by itself.',
     },
     unsupported: {
       title: 'This phone can’t connect to pods',
@@ -39,8 +39,7 @@ export const device = {
     factorWithDate: 'Factor · {{date}}',
     searchingHint: 'Tap the pod to wake it and keep it near your phone.',
     lowBattery: 'The battery is low. Charge this pod before a long run.',
-    rscNotice:
-      'This pod gives distance, pace, cadence and stride. It supplies no advanced metrics, such as contact time.',
+    rscNotice: 'This pod supplies no advanced metrics, only distance, pace, cadence and stride.',
     unreadable_one: '{{count}} reading couldn’t be understood. Check for an update to Instep.',
     unreadable_other: '{{count}} readings couldn’t be understood. Check for an update to Instep.',
   },
@@ -48,6 +47,7 @@ export const device = {
     action: 'Unpair',
     actionFor: 'Unpair {{name}}',
     title: 'Unpair {{name}}?',
+    confirm: 'Unpair pod',
     message: 'Your runs stay in History, and you can pair this pod again at any time.',
     done: '{{name}} unpaired',
   },
@@ -60,12 +60,13 @@ export const device = {
   nearby: {
     title: 'Pods nearby',
     scanning: 'Scanning…',
+    searching: 'Looking for pods. Keep yours close to your phone.',
     scanAgain: 'Scan again',
     secondPodHint: 'Add a second pod to see left/right balance.',
-    firstPodHint: 'Hold the pod next to your phone: it has the strongest signal.',
+    firstPodHint: 'The closest pod has the strongest signal.',
     unnamed: 'Foot pod',
     signal: {strong: 'Strong signal', fair: 'Fair signal', weak: 'Weak signal'},
-    signalWithLevel: '{{signal}} · {{rssiDbm}} dBm',
+    signalWithLevel: '{{signal}} · {{rssiDbm}}\u00a0dBm',
     signalUnknown: 'Signal unknown',
     noneFound: {
       title: 'No pods found',

@@ -38,7 +38,7 @@ export function MeasuringStep() {
   return (
     <CalibrationLayout
       action={{
-        label: t('calibration.stop'),
+        label: t(isStopping ? 'calibration.stopping' : 'calibration.stop'),
         icon: 'stop',
         variant: 'danger',
         isLoading: isStopping,

@@ -52,7 +52,7 @@ function PodResultCard({measurement}: {measurement: PodMeasurement}) {
             unit: t('common.units.m'),
           },
           {
-            label: t('calibration.review.currentFactor'),
+            label: t('calibration.review.oldFactor'),
             value: formatNumber(pod.calibrationFactor, FACTOR_DECIMALS),
           },
           {label: t('calibration.review.newFactor'), value: formatNumber(factor, FACTOR_DECIMALS)},

@@ -1,15 +1,19 @@
 import {useFocusEffect} from '@react-navigation/native';
-import {useCallback} from 'react';
+import {useCallback, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
+import type {ScrollView} from 'react-native';
 import {Banner} from '../../components/Banner';
-import {EmptyState} from '../../components/EmptyState';
+import {Card} from '../../components/Card';
+import {IconBadge} from '../../components/IconBadge';
 import {IconButton} from '../../components/IconButton';
+import {ListRow} from '../../components/ListRow';
 import {Screen} from '../../components/Screen';
 import {selectPodActivity} from '../../core/pods/pods.selectors';
 import {selectPairedPods} from '../../core/pods/pods.slice';
 import {MAX_POD_COUNT} from '../../domain/pods/pairing';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useAppSelector, useCore} from '../../hooks/useCore';
+import {scaleSize} from '../../theme';
 import {BluetoothExplainer} from './BluetoothExplainer';
 import {CalibrationCard} from './CalibrationCard';
 import {NearbyPodsCard} from './NearbyPodsCard';
@@ -23,18 +27,21 @@ export function DeviceScreen() {
   const pods = useAppSelector(selectPairedPods);
   const activity = useAppSelector(selectPodActivity);
   const bluetooth = useAppSelector(state => state.podStatus.bluetooth);
-  const canAddPod = pods.length < MAX_POD_COUNT && activity === null;
+  const scrollView = useRef<ScrollView>(null);
+  const addablePodCount = activity === null ? MAX_POD_COUNT - pods.length : 0;
   const isBluetoothUsable = bluetooth === 'on' || bluetooth === 'unknown';
-  const showsNearbyPods = canAddPod && isBluetoothUsable;
+  const showsNearbyPods = addablePodCount > 0 && isBluetoothUsable;
 
   useFocusEffect(
     useCallback(() => {
-      if (canAddPod) {
+      if (addablePodCount > 0) {
         podLink.startScan();
         return podLink.stopScan;
       }
-    }, [canAddPod, podLink]),
+    }, [addablePodCount, podLink]),
   );
+  // The pods' state, and a factor that was just saved, are at the top.
+  useFocusEffect(useCallback(() => scrollView.current?.scrollTo({y: 0, animated: false}), []));
 
   const scanButton = showsNearbyPods && (
     <IconButton
@@ -50,7 +57,7 @@ export function DeviceScreen() {
   };
 
   return (
-    <Screen title={t('common.tabs.Device')} actions={scanButton}>
+    <Screen title={t('common.tabs.Device')} actions={scanButton} scrollProps={{ref: scrollView}}>
       <BluetoothExplainer />
       {activity && (
         <Banner
@@ -59,11 +66,13 @@ export function DeviceScreen() {
         />
       )}
       {pods.length === 0 && isBluetoothUsable && (
-        <EmptyState
-          icon="shoe-sneaker"
-          title={t('device.intro.title')}
-          message={t('device.intro.message')}
-        />
+        <Card>
+          <ListRow
+            leading={<IconBadge icon="shoe-sneaker" size={scaleSize(56)} />}
+            title={t('device.intro.title')}
+            subtitle={t('device.intro.message')}
+          />
+        </Card>
       )}
       {pods.map(pod => (
         <PodCard key={pod.id} pod={pod} isLocked={activity !== null} />

@@ -1,11 +1,11 @@
 import {Fragment, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {ActivityIndicator, StyleSheet, View} from 'react-native';
 import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {Divider} from '../../components/Divider';
 import {showPodChangeResult} from '../../components/showPodChangeResult';
-import {Skeleton} from '../../components/Skeleton';
 import {Text} from '../../components/Text';
 import type {PairingRequest} from '../../core/pods/podLink';
 import {selectUnpairedNearbyPods} from '../../core/pods/pods.selectors';
@@ -13,6 +13,7 @@ import {selectPairedPods} from '../../core/pods/pods.slice';
 import type {ConnectFailure} from '../../core/pods/podSession';
 import {listAvailableSides} from '../../domain/pods/pairing';
 import {useAppSelector, useCore} from '../../hooks/useCore';
+import {colors, spacing} from '../../theme';
 import {NearbyPodRow} from './NearbyPodRow';
 import {SideSheet} from './SideSheet';
 
@@ -97,7 +98,14 @@ export function NearbyPodsCard() {
           </Fragment>
         );
       })}
-      {isFirstPod && nearbyPods.length === 0 && isScanning && <Skeleton lineCount={2} />}
+      {isFirstPod && nearbyPods.length === 0 && isScanning && (
+        <View style={styles.searching}>
+          <ActivityIndicator aria-hidden size="large" color={colors.primary} />
+          <Text color="textSecondary" align="center">
+            {t('device.nearby.searching')}
+          </Text>
+        </View>
+      )}
       {isFirstPod && nearbyPods.length === 0 && scanPhase === 'finished' && (
         <Banner
           tone="neutral"
@@ -132,3 +140,7 @@ export function NearbyPodsCard() {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  searching: {alignItems: 'center', gap: spacing.md, padding: spacing.xl},
+});

@@ -98,24 +98,26 @@ export function PodCard({pod, isLocked}: {pod: Pod; isLocked: boolean}) {
       <View style={styles.header}>
         <SideBadge side={pod.side} size={scaleSize(44)} />
         <View style={styles.identity}>
-          <View style={styles.names}>
-            <Text role="heading" variant="heading">
-              {t(`common.podNames.${pod.side}`)}
-            </Text>
-            <Text variant="caption" color="textSecondary" numberOfLines={1} style={styles.name}>
-              {name}
-            </Text>
+          <View style={styles.titleRow}>
+            <View style={styles.names}>
+              <Text role="heading" variant="heading">
+                {t(`common.podNames.${pod.side}`)}
+              </Text>
+              <Text variant="caption" color="textSecondary" numberOfLines={1} style={styles.name}>
+                {name}
+              </Text>
+            </View>
+            <Button
+              variant="dangerText"
+              label={t('device.unpair.action')}
+              accessibilityLabel={t('device.unpair.actionFor', {name})}
+              isDisabled={isLocked}
+              onPress={() => setIsConfirming(true)}
+              style={styles.unpair}
+            />
           </View>
           <StatusLine status={status} />
         </View>
-        <Button
-          variant="dangerText"
-          label={t('device.unpair.action')}
-          accessibilityLabel={t('device.unpair.actionFor', {name})}
-          isDisabled={isLocked}
-          onPress={() => setIsConfirming(true)}
-          style={styles.unpair}
-        />
       </View>
       <Divider />
       <PodFigures pod={pod} />
@@ -141,7 +143,7 @@ export function PodCard({pod, isLocked}: {pod: Pod; isLocked: boolean}) {
         title={t('device.unpair.title', {name})}
         message={t('device.unpair.message')}
         actions={[
-          {label: t('device.unpair.action'), variant: 'danger', onPress: confirmUnpairing},
+          {label: t('device.unpair.confirm'), variant: 'danger', onPress: confirmUnpairing},
           {label: t('common.cancel'), onPress: () => setIsConfirming(false)},
         ]}
         onClose={() => setIsConfirming(false)}
@@ -153,9 +155,17 @@ export function PodCard({pod, isLocked}: {pod: Pod; isLocked: boolean}) {
 const styles = StyleSheet.create({
   header: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
   identity: {flex: 1},
-  names: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.sm},
+  titleRow: {flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm},
+  names: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: spacing.sm,
+  },
   name: {flexShrink: 1},
   statusLine: {flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm},
   status: {flexDirection: 'row', alignItems: 'center', gap: spacing.xs},
-  unpair: {paddingHorizontal: 0},
+  // Keeps its 44 pt target without making the title row that tall.
+  unpair: {paddingHorizontal: 0, marginVertical: -10},
 });

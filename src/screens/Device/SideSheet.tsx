@@ -1,10 +1,17 @@
 import {useTranslation} from 'react-i18next';
+import {Icon} from '../../components/Icon';
 import {ListRow} from '../../components/ListRow';
 import {Sheet} from '../../components/Sheet';
-import {SideBadge} from '../../components/SideBadge';
 import {Text} from '../../components/Text';
 import {listAvailableSides} from '../../domain/pods/pairing';
 import type {Pod, PodSide} from '../../domain/pods/pod';
+import {scaleSize} from '../../theme';
+
+const SIDE_ICONS = {
+  left: {name: 'alpha-l-circle', color: 'left'},
+  right: {name: 'alpha-r-circle', color: 'right'},
+  single: {name: 'numeric-1-circle', color: 'indigo'},
+} as const;
 
 interface SideSheetProps {
   isVisible: boolean;
@@ -32,7 +39,7 @@ export function SideSheet({isVisible, podName, pairedPods, onSelect, onClose}: S
       {listAvailableSides(pairedPods).map(side => (
         <ListRow
           key={side}
-          leading={<SideBadge side={side} />}
+          leading={<Icon {...SIDE_ICONS[side]} size={scaleSize(44)} />}
           title={t(`device.pair.sides.${side}`)}
           subtitle={getHint(side)}
           onPress={() => onSelect(side)}
