@@ -79,7 +79,7 @@ export function HeroCard({center, left, right, fraction = 1, children}: HeroCard
 }
 
 const styles = StyleSheet.create({
-  figures: {flexDirection: 'row', gap: spacing.xs, zIndex: 1, pointerEvents: 'none'},
+  figures: {flexDirection: 'row', gap: spacing.sm, zIndex: 1, pointerEvents: 'none'},
   side: {flex: 1, alignItems: 'center', justifyContent: 'center', paddingBottom: CARD_OVERLAP},
   ring: {
     width: RING_SIZE,

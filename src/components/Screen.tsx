@@ -12,7 +12,6 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {colors, gradients, radii, shadows, spacing} from '../theme';
 import {Gradient} from './Gradient';
 import {ScreenHeader, type ScreenHeaderProps} from './ScreenHeader';
-import {WriteFailureNotice} from './WriteFailureNotice';
 
 const GRADIENT_HEIGHT = 480;
 
@@ -50,7 +49,6 @@ export function Screen({
       <ScreenHeader {...headerProps} />
       <View style={styles.body}>
         <Gradient stops={gradients.screen} style={styles.gradient} />
-        <WriteFailureNotice />
         {isScrollable ? (
           <ScrollView
             keyboardShouldPersistTaps="handled"

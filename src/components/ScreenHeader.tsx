@@ -6,6 +6,7 @@ import {colors, MAX_FONT_SCALE, radii, spacing} from '../theme';
 import {IconButton} from './IconButton';
 import {Logo} from './Logo';
 import {Text} from './Text';
+import {WriteFailureNotice} from './WriteFailureNotice';
 
 export interface ScreenHeaderProps {
   title: string;
@@ -48,6 +49,7 @@ export function ScreenHeader({title, onBack, hasLogo = false, actions}: ScreenHe
           </Text>
           {actions}
         </View>
+        <WriteFailureNotice />
       </View>
     </View>
   );

@@ -1,12 +1,37 @@
-import {useEffect, useRef, type ReactNode} from 'react';
+import {useEffect, useRef, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {Animated, Easing, ScrollView, StyleSheet, View} from 'react-native';
 import BottomSheet from 'react-native-raw-bottom-sheet';
+import {useReducedMotion} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useModalPresence} from '../hooks/useModalPresence';
 import {colors, radii, spacing} from '../theme';
 import {IconButton} from './IconButton';
 import {Text} from './Text';
+
+const SLIDE_DISTANCE = 160;
+const SLIDE_DURATION_MS = 240;
+
+/** The library can only animate to a fixed height, and a sheet's height follows its content. */
+function useSlideStyle(isPresented: boolean) {
+  const isMotionReduced = useReducedMotion();
+  const [offset] = useState(() => new Animated.Value(SLIDE_DISTANCE));
+  useEffect(() => {
+    if (!isPresented) {
+      return undefined;
+    }
+    offset.setValue(SLIDE_DISTANCE);
+    const animation = Animated.timing(offset, {
+      toValue: 0,
+      duration: isMotionReduced ? 0 : SLIDE_DURATION_MS,
+      easing: Easing.out(Easing.cubic),
+      useNativeDriver: false,
+    });
+    animation.start();
+    return animation.stop;
+  }, [isPresented, isMotionReduced, offset]);
+  return {top: offset};
+}
 
 interface SheetProps {
   isVisible: boolean;
@@ -22,6 +47,7 @@ interface SheetProps {
 export function Sheet({isVisible, title, onClose, isScrollable = true, children}: SheetProps) {
   const {t} = useTranslation();
   const isPresented = useModalPresence(isVisible);
+  const slideStyle = useSlideStyle(isPresented);
   const insets = useSafeAreaInsets();
   const contentStyle = [styles.content, {paddingBottom: insets.bottom + spacing.xl}];
   // The library's drag handler keeps the callback of its first render.
@@ -46,7 +72,7 @@ export function Sheet({isVisible, title, onClose, isScrollable = true, children}
       customAvoidingViewProps={{behavior: 'padding'}}
       customStyles={{
         wrapper: [styles.scrim, {paddingTop: insets.top + spacing.md}],
-        container: styles.sheet,
+        container: [styles.sheet, slideStyle],
         draggableIcon: styles.handle,
       }}>
       <View style={styles.header}>

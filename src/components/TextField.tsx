@@ -113,9 +113,6 @@ const styles = StyleSheet.create({
     fontFamily: typography.input.fontFamily,
     fontSize: typography.input.fontSize,
     includeFontPadding: false,
-    // The box's border shows the focus.
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
   multilineInput: {
     minHeight: 120,

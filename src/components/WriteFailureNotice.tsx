@@ -5,7 +5,7 @@ import {useAppSelector} from '../hooks/useCore';
 import {spacing} from '../theme';
 import {Banner} from './Banner';
 
-/** Part of every `Screen`. Stays until a retried write succeeds. */
+/** Part of every screen's header. Stays until a retried write succeeds. */
 export function WriteFailureNotice() {
   const {t} = useTranslation();
   const hasWriteFailure = useAppSelector(selectHasWriteFailure);
@@ -24,5 +24,5 @@ export function WriteFailureNotice() {
 }
 
 const styles = StyleSheet.create({
-  notice: {marginTop: spacing.md, marginHorizontal: spacing.md},
+  notice: {marginBottom: spacing.md, marginHorizontal: spacing.md},
 });

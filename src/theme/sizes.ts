@@ -1,15 +1,18 @@
 import {Dimensions} from 'react-native';
 
 const BASE_WIDTH = 375;
-const MIN_SCALE = 0.88;
+const MIN_SCALE = 0.93;
 const MAX_SCALE = 1.06;
 
 const {width, height} = Dimensions.get('window');
-const scale = Math.min(MAX_SCALE, Math.max(MIN_SCALE, Math.min(width, height) / BASE_WIDTH));
+export const WIDTH_SCALE = Math.min(
+  MAX_SCALE,
+  Math.max(MIN_SCALE, Math.min(width, height) / BASE_WIDTH),
+);
 
 /** Scales a size that was designed for a 375 pt wide screen. */
 export function scaleSize(size: number) {
-  return Math.round(size * scale);
+  return Math.round(size * WIDTH_SCALE);
 }
 
 /** The largest system text scale that figures and fixed-height controls follow. */

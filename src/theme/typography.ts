@@ -1,4 +1,4 @@
-import {scaleSize} from './sizes';
+import {WIDTH_SCALE} from './sizes';
 
 /** PostScript names. Each weight is its own family, so styles never set `fontWeight`. */
 export const fonts = {
@@ -10,7 +10,7 @@ export const fonts = {
 const MIN_FONT_SIZE = 12;
 
 function createTextStyle(fontFamily: string, size: number, lineHeightRatio: number) {
-  const fontSize = Math.max(MIN_FONT_SIZE, scaleSize(size));
+  const fontSize = Math.max(MIN_FONT_SIZE, Math.floor(size * WIDTH_SCALE));
   return {fontFamily, fontSize, lineHeight: Math.round(fontSize * lineHeightRatio)};
 }
 

@@ -6,6 +6,7 @@ export const liveRun = {
   oscillation: 'Vertical oscillation',
   balance: 'Balance',
   balanceUnit: '% left / right',
+  balanceShortUnit: 'L/R',
   lapPace: 'Lap pace',
   lapDistance: 'Lap distance',
   lapTime: 'Lap time',
@@ -19,7 +20,7 @@ export const liveRun = {
     connectedWithBattery: '{{pod}} connected, battery {{batteryPct}}%',
     disconnected: '{{pod}} not connected',
   },
-  gps: {off: 'Pod only', searching: 'Finding GPS', ready: 'GPS', lost: 'No GPS'},
+  gps: {off: 'Pod only', searching: 'Locating', ready: 'GPS', lost: 'No GPS'},
   route: {label: 'Your route so far', waiting: 'Your route appears when GPS is found'},
   banners: {
     saveFailed: 'Couldn’t save your run. Free up space, then try again.',
@@ -38,11 +39,11 @@ export const liveRun = {
     kinds: {warmUp: 'Warm-up', work: 'Run', recovery: 'Recover', coolDown: 'Cool-down'},
     repetition: '{{kind}} {{number}} of {{total}}',
     remaining: 'Remaining',
-    untilLap: 'Tap Next step when you’re ready',
+    untilLap: 'Until you tap Next step',
     next: 'Next: {{step}}',
     last: 'Last step',
     complete: 'Workout complete',
-    completeMessage: 'Keep going, or hold to stop',
+    completeMessage: 'Keep going, or stop',
     target: '{{fastest}}–{{slowest}} {{unit}}',
     paceStatus: {tooFast: 'Slow down', inRange: 'On pace', tooSlow: 'Speed up'},
   },
@@ -60,7 +61,7 @@ export const liveRun = {
   confirmStop: {title: 'Finish this run?', finish: 'Finish run'},
   tooShort: {
     title: 'Discard this run?',
-    message: 'It’s shorter than 60 seconds or 50 meters.',
+    message: 'It’s under a minute, or under 50 meters.',
     discard: 'Discard run',
     save: 'Save anyway',
   },
@@ -74,7 +75,7 @@ export const liveRun = {
   recovery: {
     title: 'Your run was interrupted',
     message:
-      'Instep was closed at {{distance}} and {{time}}. If you kept running, the time since then counts and your pod fills in the distance.',
+      'Your {{distance}} in {{time}} is safe. If you kept running, the time since then counts and your pod fills in the distance.',
     keptRunning: 'I kept running',
     finish: 'Finish',
   },

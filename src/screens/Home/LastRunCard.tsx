@@ -16,7 +16,6 @@ import {useUnits} from '../../hooks/useUnits';
 import {scaleSize, spacing} from '../../theme';
 import {
   formatDistance,
-  formatDistanceWithUnit,
   formatDuration,
   formatNumber,
   formatPace,
@@ -47,14 +46,10 @@ export function LastRunCard({run, day}: {run: Run; day: string}) {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const units = useUnits();
-  const title = t('home.lastRun.title');
-  const labelParts = [title, day, run.title, formatDistanceWithUnit(run.distanceM, units)];
   return (
-    <Touchable
-      aria-label={labelParts.join(', ')}
-      onPress={() => navigation.navigate('RunDetail', {runId: run.id})}>
+    <Touchable onPress={() => navigation.navigate('RunDetail', {runId: run.id})}>
       <Card
-        title={title}
+        title={t('home.lastRun.title')}
         style={styles.card}
         accessory={
           <View style={styles.day}>

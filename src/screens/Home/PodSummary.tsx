@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Icon} from '../../components/Icon';
 import {ListRow} from '../../components/ListRow';
 import {SideBadge} from '../../components/SideBadge';
@@ -15,6 +15,7 @@ import {colors, radii, spacing} from '../../theme';
 
 /** Two pills share a row, and each has room for one word. */
 const MAX_PILL_FONT_SCALE = 1.1;
+const NARROW_WIDTH = 360;
 
 function PodPill({pod: {id, side, batteryPct}, onPress}: {pod: Pod; onPress(): void}) {
   const {t} = useTranslation();
@@ -22,18 +23,14 @@ function PodPill({pod: {id, side, batteryPct}, onPress}: {pod: Pod; onPress(): v
   const isConnected = connection === 'connected';
   const isLow = isBatteryLow(batteryPct);
   const batteryColor = isConnected ? 'success' : 'textSecondary';
-  const labelParts = [
-    t(`common.podNames.${side}`),
-    t(`home.pods.${connection}`),
-    batteryPct !== null && t('home.pods.batteryLabel', {batteryPct}),
-  ];
+  const isNarrow = useWindowDimensions().width < NARROW_WIDTH;
   return (
-    <Touchable
-      aria-label={labelParts.filter(Boolean).join(', ')}
-      onPress={onPress}
-      style={styles.pill}>
-      <View style={!isConnected && styles.dimmed}>
-        <SideBadge side={side} />
+    <Touchable onPress={onPress} style={[styles.pill, isNarrow && styles.narrowPill]}>
+      <View
+        role="img"
+        aria-label={t(`common.podNames.${side}`)}
+        style={!isConnected && styles.dimmed}>
+        <SideBadge side={side} size={isNarrow ? 28 : undefined} />
       </View>
       <View style={styles.text}>
         <Text
@@ -44,7 +41,10 @@ function PodPill({pod: {id, side, batteryPct}, onPress}: {pod: Pod; onPress(): v
           {t(`home.pods.${connection}`)}
         </Text>
         {batteryPct !== null && (
-          <View style={styles.battery}>
+          <View
+            role="img"
+            aria-label={t('home.pods.batteryLabel', {batteryPct})}
+            style={styles.battery}>
             <Icon
               name={isLow ? 'battery-alert-variant-outline' : 'battery-80'}
               size={14}
@@ -100,6 +100,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     backgroundColor: colors.background,
   },
+  narrowPill: {gap: spacing.xs, paddingRight: spacing.xxs},
   dimmed: {opacity: 0.45},
   text: {flex: 1},
   battery: {flexDirection: 'row', alignItems: 'center', gap: spacing.xxs, marginLeft: -spacing.xxs},

@@ -15,6 +15,8 @@ import {
 import {useLiveValue} from './useLiveValue';
 
 const LAP_SUMMARY_DURATION_MS = 6000;
+/** A longer text needs a smaller size to fit two lines on a narrow phone. */
+const MAX_SHORT_TEXT_LENGTH = 40;
 
 const NOTICE_STYLES: Record<RunNotice, {icon: IconName; color: ColorName}> = {
   saveFailed: {icon: 'content-save-alert-outline', color: 'liveStop'},
@@ -55,11 +57,16 @@ function useLapSummary() {
 }
 
 function LiveBanner({text, icon, color}: {text: string; icon: IconName; color: ColorName}) {
-  useEffect(() => AccessibilityInfo.announceForAccessibility(text), [text]);
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(text);
+  }, [text]);
   return (
     <View role="alert" style={[styles.banner, {backgroundColor: colors[color]}]}>
       <Icon name={icon} size={20} />
-      <Text variant="label" maxFontSizeMultiplier={1.1} style={styles.text}>
+      <Text
+        variant="label"
+        maxFontSizeMultiplier={1.1}
+        style={[styles.text, text.length > MAX_SHORT_TEXT_LENGTH && styles.longText]}>
         {text}
       </Text>
     </View>
@@ -93,5 +100,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     borderRadius: radii.pill,
   },
-  text: {flexShrink: 1, fontSize: 13, lineHeight: 17},
+  text: {flexShrink: 1, fontSize: 15, lineHeight: 19},
+  longText: {fontSize: 13, lineHeight: 17},
 });

@@ -12,7 +12,7 @@ import {StepPanel} from './StepPanel';
 import {useLiveValue} from './useLiveValue';
 
 /** The label above the pace and the unit below it. */
-const CAPTIONS_HEIGHT = 56;
+const CAPTIONS_HEIGHT = 44;
 const MIN_PACE_FONT_SIZE = 32;
 const SPLIT_PACE_FONT_SIZE = typography.hero.fontSize * 0.62;
 

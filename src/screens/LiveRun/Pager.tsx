@@ -80,7 +80,7 @@ export function Pager({pages}: {pages: Page[]}) {
 }
 
 const styles = StyleSheet.create({
-  viewport: {flex: 6, maxHeight: 300, overflow: 'hidden'},
+  viewport: {flex: 5, maxHeight: 280, overflow: 'hidden'},
   strip: {flex: 1, flexDirection: 'row'},
   page: {flex: 1, paddingHorizontal: spacing.md},
   dots: {flexDirection: 'row', justifyContent: 'center'},

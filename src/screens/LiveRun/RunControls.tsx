@@ -1,28 +1,23 @@
-import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Button} from '../../components/Button';
 import {useAppSelector, useCore} from '../../hooks/useCore';
+import {useDoubleTapGuard} from '../../hooks/useDoubleTapGuard';
 import {spacing, typography} from '../../theme';
 import {MAIN_CONTROL_SIZE, RoundControl} from './RoundControl';
 import {StopControl} from './StopControl';
 import {useLiveValue} from './useLiveValue';
 import type {StopFlow} from './useStopFlow';
 
-const DOUBLE_TAP_INTERVAL_MS = 400;
-
 /** Wraps a press with a haptic, and drops the second tap of a double tap. */
 function useControlPress(action: () => void) {
-  const {clock, haptics} = useCore().services;
-  const lastPressMs = useRef(-Infinity);
-  return () => {
-    const nowMs = clock.getMonotonicTimeMs();
-    if (nowMs - lastPressMs.current >= DOUBLE_TAP_INTERVAL_MS) {
-      lastPressMs.current = nowMs;
+  const {haptics} = useCore().services;
+  const guardTap = useDoubleTapGuard();
+  return () =>
+    guardTap(() => {
       haptics.playHaptic('impact');
       action();
-    }
-  };
+    });
 }
 
 export function RunControls({stopFlow}: {stopFlow: StopFlow}) {

@@ -5,7 +5,8 @@ import {Icon} from '../../components/Icon';
 import {MetricText} from '../../components/MetricText';
 import {Text} from '../../components/Text';
 import type {StepProgress} from '../../domain/recording/liveFigures';
-import type {Units} from '../../domain/units';
+import {METERS_PER_UNIT, type Units} from '../../domain/units';
+import {getStepDistance} from '../../domain/workouts/stepDistance';
 import type {PlannedStep} from '../../domain/workouts/workout';
 import {useUnits} from '../../hooks/useUnits';
 import {colors, radii, scaleSize, spacing} from '../../theme';
@@ -26,10 +27,11 @@ function formatRemaining({step, remaining}: StepProgress, units: Units, t: TFunc
   if (remaining === null) {
     return {};
   }
-  if (step.end.type === 'time') {
+  if (step.end.type !== 'distance') {
     return {value: formatDuration(Math.ceil(remaining))};
   }
-  return remaining < 1000
+  const {unit} = getStepDistance(step.end.distanceM, units);
+  return unit === 'm' || (unit === 'km' && remaining < METERS_PER_UNIT.km)
     ? {value: String(Math.ceil(remaining)), unit: t('common.units.m')}
     : {value: formatDistance(remaining, units), unit: getDistanceUnit(units)};
 }

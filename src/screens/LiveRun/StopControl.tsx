@@ -1,3 +1,4 @@
+import {useEffect, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import Animated, {
@@ -41,23 +42,44 @@ export function StopControl({onHold, onTap}: StopControlProps) {
     () => ({strokeDashoffset: RING_LENGTH * (1 - fraction.get())}),
     [fraction],
   );
+  const holdTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
+  const isHoldComplete = useRef(false);
+
+  useEffect(() => () => clearTimeout(holdTimer.current), []);
+
+  // Pressable cancels a long press when the finger moves 10 pt, which a runner's finger does.
+  function startHold() {
+    haptics.playHaptic('selection');
+    fraction.set(withTiming(1, FILL_TIMING));
+    isHoldComplete.current = false;
+    holdTimer.current = setTimeout(() => {
+      isHoldComplete.current = true;
+      haptics.playHaptic('success');
+      onHold();
+    }, HOLD_DURATION_MS);
+  }
+
+  function endHold() {
+    clearTimeout(holdTimer.current);
+    fraction.set(withTiming(0, {duration: 150}));
+  }
+
+  function handlePress() {
+    if (!isHoldComplete.current) {
+      onTap();
+    }
+    isHoldComplete.current = false;
+  }
+
   return (
     <RoundControl
       label={t('liveRun.controls.stop')}
       accessibilityHint={t('liveRun.controls.stopHint')}
       icon="stop"
       iconColor="liveStop"
-      delayLongPress={HOLD_DURATION_MS}
-      onPressIn={() => {
-        haptics.playHaptic('selection');
-        fraction.set(withTiming(1, FILL_TIMING));
-      }}
-      onPressOut={() => fraction.set(withTiming(0, {duration: 150}))}
-      onLongPress={() => {
-        haptics.playHaptic('success');
-        onHold();
-      }}
-      onPress={() => onTap()}
+      onPressIn={startHold}
+      onPressOut={endHold}
+      onPress={handlePress}
       overlay={
         <View style={styles.ring}>
           <Svg width={RING_SIZE} height={RING_SIZE}>

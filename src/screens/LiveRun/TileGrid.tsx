@@ -7,18 +7,33 @@ import {NO_VALUE} from '../../utils/formatFigures';
 import type {TileDefinition} from './tiles';
 import {useLiveValue} from './useLiveValue';
 
-/** A tile's label, unit and padding. */
-const CAPTIONS_HEIGHT = 52;
+/** A lower tile has no line for the unit, so that its figure stays large. */
+const MIN_REGULAR_TILE_HEIGHT = 104;
+/** A compact tile's label and padding. */
+const COMPACT_CAPTION_HEIGHT = 32;
 const MIN_VALUE_FONT_SIZE = 22;
-/** The figure is the large text here, and the captions must leave it room. */
-const MAX_CAPTION_FONT_SCALE = 1.1;
 
-function TileValue({tile, fontSize}: {tile: TileDefinition; fontSize: number}) {
+const CAPTION_PROPS = {
+  'aria-hidden': true,
+  color: 'textSecondary',
+  numberOfLines: 1,
+  // The figure is the large text here, and the captions must leave it room.
+  maxFontSizeMultiplier: 1.1,
+} as const;
+
+interface TileValueProps {
+  tile: TileDefinition;
+  fontSize: number;
+  isCompact: boolean;
+}
+
+function TileValue({tile, fontSize, isCompact}: TileValueProps) {
   const value = useLiveValue(run => tile.formatValue(run.figures)) ?? NO_VALUE;
   return (
     <MetricText
       isLive
       value={value}
+      unit={isCompact ? (tile.shortUnit ?? tile.unit) : undefined}
       accessibilityLabel={`${tile.label}, ${value} ${tile.unit}`}
       variant="tile"
       fontSize={fontSize}
@@ -30,28 +45,27 @@ function TileValue({tile, fontSize}: {tile: TileDefinition; fontSize: number}) {
 /** Up to four tiles in two rows. The figures shrink with the height that the screen leaves. */
 export function TileGrid({tiles}: {tiles: TileDefinition[]}) {
   const [{height}, handleLayout] = useLayoutSize();
-  const valueHeight = (height - spacing.sm) / 2 - CAPTIONS_HEIGHT;
+  const tileHeight = height > 0 ? (height - spacing.sm) / 2 : MIN_REGULAR_TILE_HEIGHT;
+  const isCompact = tileHeight < MIN_REGULAR_TILE_HEIGHT;
   const fontSize = Math.min(
     typography.tile.fontSize,
-    Math.max(MIN_VALUE_FONT_SIZE, valueHeight / 1.2),
+    Math.max(MIN_VALUE_FONT_SIZE, (tileHeight - COMPACT_CAPTION_HEIGHT) / 1.25),
   );
-  const captionProps = {
-    'aria-hidden': true,
-    color: 'textSecondary',
-    numberOfLines: 1,
-    maxFontSizeMultiplier: MAX_CAPTION_FONT_SCALE,
-  } as const;
   return (
     <View onLayout={handleLayout} style={styles.grid}>
       {[tiles.slice(0, 2), tiles.slice(2)].map((rowTiles, rowIndex) => (
         <View key={rowIndex} style={styles.row}>
           {rowTiles.map(tile => (
-            <View key={tile.id} style={styles.tile}>
-              <Text {...captionProps}>{tile.label}</Text>
-              <TileValue tile={tile} fontSize={fontSize} />
-              <Text {...captionProps} variant="caption">
-                {tile.unit}
+            <View key={tile.id} style={[styles.tile, isCompact && styles.compactTile]}>
+              <Text {...CAPTION_PROPS} variant={isCompact ? 'caption' : 'body'}>
+                {tile.label}
               </Text>
+              <TileValue tile={tile} fontSize={fontSize} isCompact={isCompact} />
+              {!isCompact && (
+                <Text {...CAPTION_PROPS} variant="caption">
+                  {tile.unit}
+                </Text>
+              )}
             </View>
           ))}
         </View>
@@ -71,4 +85,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
     backgroundColor: colors.surface,
   },
+  compactTile: {paddingTop: spacing.xs, paddingLeft: spacing.lg, borderRadius: radii.tile},
 });

@@ -9,6 +9,7 @@ import {
   formatStride,
   getDistanceUnit,
   getLongPaceUnit,
+  getPaceUnit,
   NO_VALUE,
 } from '../../utils/formatFigures';
 
@@ -16,6 +17,8 @@ export interface TileDefinition {
   id: string;
   label: string;
   unit: string;
+  /** Replaces `unit` in a compact tile, where it follows the figure. */
+  shortUnit?: string;
   formatValue(figures: LiveFigures): string;
 }
 
@@ -25,6 +28,7 @@ export function listMainTiles(t: TFunction, units: Units): TileDefinition[] {
       id: 'time',
       label: t('common.figures.time'),
       unit: t('liveRun.elapsed'),
+      shortUnit: '',
       formatValue: ({durationS}) => formatDuration(Math.floor(durationS)),
     },
     {
@@ -37,6 +41,7 @@ export function listMainTiles(t: TFunction, units: Units): TileDefinition[] {
       id: 'cadence',
       label: t('common.figures.cadence'),
       unit: t('liveRun.stepsPerMinute'),
+      shortUnit: t('common.units.spm'),
       formatValue: ({cadenceSpm}) => formatNumber(cadenceSpm),
     },
     {
@@ -61,6 +66,7 @@ export function listFormTiles(t: TFunction, hasTwoPods: boolean): TileDefinition
     id: 'balance',
     label: t('liveRun.balance'),
     unit: t('liveRun.balanceUnit'),
+    shortUnit: t('liveRun.balanceShortUnit'),
     formatValue: formatBalance,
   };
   return [
@@ -92,6 +98,7 @@ export function listLapTiles(t: TFunction, units: Units, lapNumber: number): Til
       id: 'lap-pace',
       label: t('liveRun.lapPace'),
       unit: getLongPaceUnit(units),
+      shortUnit: getPaceUnit(units),
       formatValue: ({currentLap}) => formatPace(currentLap.paceSPerKm, units),
     },
     {
@@ -104,12 +111,14 @@ export function listLapTiles(t: TFunction, units: Units, lapNumber: number): Til
       id: 'lap-time',
       label: t('liveRun.lapTime'),
       unit: t('liveRun.lapNumber', {number: lapNumber}),
+      shortUnit: '',
       formatValue: ({currentLap}) => formatDuration(Math.floor(currentLap.durationS)),
     },
     {
       id: 'average-pace',
       label: t('liveRun.averagePace'),
       unit: getLongPaceUnit(units),
+      shortUnit: getPaceUnit(units),
       formatValue: ({avgPaceSPerKm}) => formatPace(avgPaceSPerKm, units),
     },
   ];

@@ -1,0 +1,66 @@
+import {fireEvent, screen} from '@testing-library/react-native';
+import {createTestCore} from '../../../dev/testing/createTestCore';
+import {actAndFlush, pressControl, renderApp} from '../../../dev/testing/renderApp';
+import {editProfile} from '../../core/profile/profile.thunks';
+
+async function renderProfile(profile = {}) {
+  const core = await createTestCore();
+  core.dispatch(editProfile(profile));
+  await renderApp(core, 'Profile');
+  return () => core.getState().profile;
+}
+
+async function saveMeasure(rowName, fieldLabel, text) {
+  await pressControl(rowName);
+  await actAndFlush(() => fireEvent.changeText(screen.getByLabelText(fieldLabel), text));
+  await pressControl('Save');
+}
+
+test('choosing miles converts the weekly goal', async () => {
+  await renderProfile();
+
+  await pressControl('Miles', 'radio');
+
+  expect(screen.getByText('12.4 mi')).toBeOnTheScreen();
+});
+
+test('a goal with a decimal comma is stored in meters', async () => {
+  const getProfile = await renderProfile();
+
+  await saveMeasure(/^Weekly goal/, 'Kilometers per week', ' 42,5 ');
+
+  expect(getProfile().weeklyGoalM).toBe(42_500);
+});
+
+test('a weight in pounds is stored in kilograms', async () => {
+  const getProfile = await renderProfile({units: 'mi'});
+
+  await saveMeasure(/^Weight/, 'Weight in pounds', '150');
+
+  expect(getProfile().weightKg).toBeCloseTo(68.04, 2);
+});
+
+test('a height out of range is refused beside the field', async () => {
+  const getProfile = await renderProfile();
+
+  await saveMeasure(/^Height/, 'Height in centimeters', '1.78');
+
+  expect(screen.getByText('Enter a number from 100 to 250.')).toBeOnTheScreen();
+  expect(getProfile().heightCm).toBeNull();
+});
+
+test('an emptied height is removed', async () => {
+  const getProfile = await renderProfile({heightCm: 178});
+
+  await saveMeasure(/^Height/, 'Height in centimeters', '');
+
+  expect(getProfile().heightCm).toBeNull();
+});
+
+test('saving a rounded value unchanged keeps the stored one', async () => {
+  const getProfile = await renderProfile({units: 'mi'});
+
+  await saveMeasure(/^Weekly goal/, 'Miles per week', '12.4');
+
+  expect(getProfile().weeklyGoalM).toBe(20_000);
+});
