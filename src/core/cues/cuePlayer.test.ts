@@ -102,7 +102,7 @@ describe('alerts', () => {
     const random = createRandom(7);
     const pod = buildPodEvents({
       toS: 600,
-      getReading: () => ({speedMps: 4.02 + 0.15 * random.getGaussian()}),
+      getReading: () => ({speedMps: 4.02 + 0.15 * random.getNoise()}),
     });
     const paceAlert = {fastestSPerKm: 230, slowestSPerKm: 251};
 

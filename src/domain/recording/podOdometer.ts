@@ -89,7 +89,12 @@ function estimateRscTimeS(previous: PodOdometer, reading: PodReading, arrivalS: 
 }
 
 /** The caller limits the result to `arrivalS`, so the least delayed packet sets the relation. */
-function estimateTimeS(previous: PodOdometer, reading: PodReading, arrivalS: number, isFirstOfConnection: boolean) {
+function estimateTimeS(
+  previous: PodOdometer,
+  reading: PodReading,
+  arrivalS: number,
+  isFirstOfConnection: boolean,
+) {
   const uptimeIntervalS = getUptimeIntervalS(previous, reading);
   if (uptimeIntervalS === null) {
     return isFirstOfConnection ? arrivalS : estimateRscTimeS(previous, reading, arrivalS);
@@ -161,8 +166,9 @@ export function advanceOdometer(
   if (!isReboot && !isFirstOfConnection && isRepeatedPacket(previous, reading)) {
     return null;
   }
-  const estimatedTimeS =
-    isReboot ? arrivalS : estimateTimeS(previous, reading, arrivalS, isFirstOfConnection);
+  const estimatedTimeS = isReboot
+    ? arrivalS
+    : estimateTimeS(previous, reading, arrivalS, isFirstOfConnection);
   const timeS = Math.max(
     previous.timeS + MIN_PACKET_INTERVAL_S,
     Math.min(estimatedTimeS, arrivalS),

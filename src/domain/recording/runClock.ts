@@ -4,7 +4,7 @@ import {MAX_RUN_DURATION_S} from '../runs/run';
 const MIN_SLEEP_S = 0.05;
 /** A packet this much earlier than the restored clock shows that the wall clock was set. */
 const MIN_REWIND_S = 2;
-/** How long after a disagreement the pods may still correct the clock. */
+/** How long after the first packet that follows a disagreement the pods may correct the clock. */
 const CORRECTION_PERIOD_MS = 10_000;
 
 export interface Instant {
@@ -22,11 +22,12 @@ export interface RunClock {
   instant: Instant;
   maxAdvanceS: number;
   maxRewindS: number;
-  disagreementAtMs: number;
+  /** Monotonic time; null until a packet follows the latest disagreement. */
+  correctionEndMs: number | null;
 }
 
 export function createRunClock(instant: Instant): RunClock {
-  return {elapsedS: 0, instant, maxAdvanceS: 0, maxRewindS: 0, disagreementAtMs: 0};
+  return {elapsedS: 0, instant, maxAdvanceS: 0, maxRewindS: 0, correctionEndMs: null};
 }
 
 export function advanceClock(clock: RunClock, instant: Instant) {
@@ -36,7 +37,7 @@ export function advanceClock(clock: RunClock, instant: Instant) {
   clock.instant = instant;
   if (wallLeadS > MIN_SLEEP_S) {
     clock.maxAdvanceS += wallLeadS;
-    clock.disagreementAtMs = instant.monotonicMs;
+    clock.correctionEndMs = null;
   }
 }
 
@@ -47,7 +48,7 @@ export function restoreClock(clock: RunClock, instant: Instant) {
   clock.instant = instant;
   clock.maxAdvanceS = MAX_RUN_DURATION_S;
   clock.maxRewindS = gapS;
-  clock.disagreementAtMs = instant.monotonicMs;
+  clock.correctionEndMs = null;
   return gapS;
 }
 
@@ -66,7 +67,8 @@ export function correctClock(clock: RunClock, podTimeS: number) {
   } else if (errorS < -MIN_REWIND_S) {
     clock.elapsedS -= Math.min(-errorS, clock.maxRewindS);
   }
-  if (clock.instant.monotonicMs - clock.disagreementAtMs > CORRECTION_PERIOD_MS) {
+  clock.correctionEndMs ??= clock.instant.monotonicMs + CORRECTION_PERIOD_MS;
+  if (clock.instant.monotonicMs > clock.correctionEndMs) {
     clock.maxAdvanceS = 0;
   }
 }
