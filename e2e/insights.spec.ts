@@ -1,5 +1,6 @@
 import {expect, test} from './support/fixtures';
-import {openRunByTitle, openTrends} from './support/insights';
+import {openRunFromHistory} from './support/runDetail';
+import {openTrends} from './support/trends';
 
 /** 2.64 km at 5:03 /km. */
 const STEADY_RUN = {mode: 'treadmill', durationS: 800, speedMps: 3.3, isNoisy: false} as const;
@@ -11,7 +12,7 @@ test('a metric opens a sheet with its chart, usual value and source', async ({ap
     await app.addRun({...STEADY_RUN, title: 'Earlier run', daysAgo});
   }
   await app.addRun({...STEADY_RUN, title: 'Latest run'});
-  await openRunByTitle(app, 'Latest run');
+  await openRunFromHistory(app, 'Latest run');
 
   await page.getByRole('button', {name: /^Contact time, \d+ ms/}).click();
 

@@ -1,7 +1,8 @@
 import type {Page} from '@playwright/test';
 import type {CaptureOptions} from '../support/captureScreen';
 import {test} from '../support/fixtures';
-import {openRunByTitle, openTrends} from '../support/insights';
+import {openRunFromHistory} from '../support/runDetail';
+import {openTrends} from '../support/trends';
 
 const KM_ONLY: CaptureOptions = {units: ['km']};
 const ONE_PICTURE: CaptureOptions = {units: ['km'], sizes: ['large'], isFullLength: false};
@@ -42,7 +43,7 @@ test.beforeEach(({app}) => app.openAsGuest());
 test('a run among earlier ones', async ({app, page, capture}) => {
   await app.addTrainingHistory(3);
   await app.addRun({title: 'Half marathon', durationS: 6450});
-  await openRunByTitle(app, 'Half marathon');
+  await openRunFromHistory(app, 'Half marathon');
   for (const [name, heading] of Object.entries({
     form: 'Running form',
     fatigue: 'Form under fatigue',
@@ -58,7 +59,7 @@ test('a run among earlier ones', async ({app, page, capture}) => {
 test('every illustration, on a first short run', async ({app, page, capture}) => {
   test.slow();
   await app.addRun({title: 'First run', durationS: 600, sides: ['single']});
-  await openRunByTitle(app, 'First run');
+  await openRunFromHistory(app, 'First run');
   await scrollToCard(page, 'Form under fatigue');
   await capture('insights-fatigue-short', ONE_PICTURE);
   for (const [name, control] of Object.entries(METRIC_CONTROLS)) {
