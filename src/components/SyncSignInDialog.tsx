@@ -25,7 +25,7 @@ export function SyncSignInDialog({isVisible, onClose}: SyncSignInDialogProps) {
       message={t('sync.signInPrompt.message')}
       actions={[
         {label: t('sync.signInPrompt.signIn'), onPress: openSignIn},
-        {label: t('common.notNow'), onPress: onClose, variant: 'text'},
+        {label: t('common.notNow'), onPress: onClose},
       ]}
       onClose={onClose}
     />

@@ -1,5 +1,6 @@
 import {selectUserId} from '../account/account.slice';
 import type {AppThunk} from '../core';
+import {unpairedCalibrationsRemoved} from '../pods/pods.slice';
 import {profileCleared} from '../profile/profile.slice';
 import {saveAndCleanUpRuns} from '../runs/runs.cleanup';
 import {accountRunsRemoved, guestRunsAdopted} from '../runs/runs.slice';
@@ -24,6 +25,8 @@ function clearAccount(userId: string, keepUnsynced: boolean): AppThunk<Promise<v
     dispatch(accountRunsRemoved({userId, keepUnsynced}));
     dispatch(accountWorkoutsRemoved({userId, keepUnsynced}));
     dispatch(profileCleared());
+    // A paired pod keeps its calibration, without which this phone would measure wrongly.
+    dispatch(unpairedCalibrationsRemoved());
     return saveAndCleanUpRuns(core);
   };
 }

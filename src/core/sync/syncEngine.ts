@@ -103,6 +103,9 @@ export function createSyncEngine(context: CoreContext): SyncEngine {
         session.reportError(error, 'sync-account');
         const isExhausted = retries.recordFailures([ACCOUNT_KEY]).length > 0;
         dispatch(syncActivityChanged({accountResult: isExhausted ? 'failed' : 'retrying'}));
+        // If the cause is a revoked sign-in, this ends sync and asks the user to sign in again. Its
+        // own failure has the cause that was just reported.
+        services.accountApi.refreshSession().catch(() => undefined);
       }
     }
   }

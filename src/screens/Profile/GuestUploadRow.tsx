@@ -55,7 +55,7 @@ export function GuestUploadRow() {
         message={t('sync.guestData.confirmMessage')}
         actions={[
           {label: t('sync.guestData.upload'), onPress: confirmUpload},
-          {label: t('common.notNow'), onPress: closeDialog, variant: 'text'},
+          {label: t('common.notNow'), onPress: closeDialog},
         ]}
         onClose={closeDialog}
       />

@@ -1,9 +1,9 @@
+import {FirebaseError} from 'firebase/app';
 import {
   Bytes,
   collection,
   doc,
   documentId,
-  FirestoreError,
   getDoc,
   getDocs,
   limit,
@@ -39,7 +39,8 @@ async function mapErrors<Result>(request: Promise<Result>): Promise<Result> {
   try {
     return await request;
   } catch (error) {
-    if (!(error instanceof FirestoreError)) {
+    // `instanceof FirestoreError` is never true: the base constructor replaces the prototype.
+    if (!(error instanceof FirebaseError)) {
       throw error;
     }
     const ErrorType = UNAVAILABLE_CODES.includes(error.code) ? ServerUnavailableError : Error;
