@@ -41,7 +41,10 @@ function interceptRequests(api: SyncApi) {
   ]);
 
   /** Requests that do not satisfy `isMatch` reach the server. */
-  function setHandler(handler: RequestHandler, isMatch: (request: SyncRequest) => boolean = () => true) {
+  function setHandler(
+    handler: RequestHandler,
+    isMatch: (request: SyncRequest) => boolean = () => true,
+  ) {
     handleRequest = request => (isMatch(request) ? handler(request) : request.send());
   }
 

@@ -27,6 +27,14 @@ let secondPhone;
 let userId;
 let userRef;
 
+beforeAll(() => {
+  // Node parses a response outside Jest's sandbox, and Lite refuses to write such arrays back
+  // because they fail `instanceof Array`.
+  jest.spyOn(Response.prototype, 'json').mockImplementation(async function () {
+    return JSON.parse(await this.text());
+  });
+});
+
 beforeEach(async () => {
   const client = await createSignedInClient();
   ({userId} = client);
@@ -36,7 +44,10 @@ beforeEach(async () => {
   secondPhone = await createSyncTestPhone({userId, syncApi: client.syncApi});
 });
 
-afterAll(() => getAdminFirestore().terminate());
+afterAll(() => {
+  jest.restoreAllMocks();
+  return getAdminFirestore().terminate();
+});
 
 async function syncBothPhones() {
   for (const phone of [firstPhone, secondPhone, firstPhone]) {

@@ -154,7 +154,12 @@ describe('sign-out', () => {
 
   test('passes no unsynced data to the next account', async () => {
     const {phone, cloud} = await setUpPhone();
-    const calibration = {serialNumber: 'A1', calibrationFactor: 1.02, calibratedAt: 1, updatedAt: 1};
+    const calibration = {
+      serialNumber: 'A1',
+      calibrationFactor: 1.02,
+      calibratedAt: 1,
+      updatedAt: 1,
+    };
     phone.setOnline(false);
     await phone.addRun();
     saveWorkout(phone, TEST_USER_ID);
