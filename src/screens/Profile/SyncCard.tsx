@@ -97,7 +97,7 @@ export function SyncCard() {
         size="small"
         isLoading={status === 'syncing'}
         isDisabled={status === 'offline'}
-        onPress={needsSignIn ? () => setIsPromptVisible(true) : syncEngine.syncNow}
+        onPress={needsSignIn ? () => setIsPromptVisible(true) : () => void syncEngine.syncNow()}
       />
       {!needsSignIn && <GuestUploadRow />}
       <SyncSignInDialog isVisible={isPromptVisible} onClose={() => setIsPromptVisible(false)} />
