@@ -32,6 +32,15 @@ export const MIN_SPANS: Record<Metric, number> = {
   impactLatG: 0.6,
 };
 
+const WALKING_SIDES: Partial<Record<Metric, TimeChartProps['walkingSide']>> = {
+  speedMps: 'high',
+  cadenceSpm: 'low',
+  strideM: 'low',
+  contactMs: 'high',
+  flightMs: 'low',
+  vertOscCm: 'low',
+};
+
 /** `lines` hold stored values, such as a summary's series. */
 interface MetricChartProps extends Pick<TimeChartProps, 'lines' | 'durationS' | 'isStatic'> {
   metric: Metric;
@@ -54,6 +63,7 @@ export function MetricChart({metric, lines, ...chartProps}: MetricChartProps) {
       lines={displayLines}
       minSpan={MIN_SPANS[metric]}
       isPace={metric === 'speedMps'}
+      walkingSide={WALKING_SIDES[metric]}
       label={getMetricLabel(metric)}
       unit={getMetricUnit(metric, units)}
       formatValue={value => formatDisplayValue(metric, value)}

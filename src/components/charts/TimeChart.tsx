@@ -1,14 +1,14 @@
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {useLayoutWidth} from '../../hooks/useLayoutWidth';
+import {useLayoutSize} from '../../hooks/useLayoutSize';
 import {scaleSize, spacing, typography} from '../../theme';
 import {Text, type TextProps} from '../Text';
 import {createTimeAxis, createValueAxis, getAxisFraction, type ValueAxisOptions} from './chartAxes';
 import {ChartLines, type ChartLine} from './ChartLines';
 import {ChartReadout} from './ChartReadout';
 
-const PLOT_HEIGHT = scaleSize(108);
+const PLOT_HEIGHT = scaleSize(124);
 const VALUE_AXIS_WIDTH = 40;
 const TIME_LABEL_WIDTH = 56;
 const LABEL_HEIGHT = typography.caption.lineHeight;
@@ -49,6 +49,7 @@ export function TimeChart({
   durationS,
   minSpan,
   isPace,
+  walkingSide,
   label,
   unit,
   formatValue,
@@ -56,14 +57,14 @@ export function TimeChart({
   isStatic = false,
 }: TimeChartProps) {
   const {t} = useTranslation();
-  const {width, onLayout} = useLayoutWidth();
+  const [{width}, onLayout] = useLayoutSize();
   const axis = useMemo(
     () =>
       createValueAxis(
         lines.map(({values}) => values),
-        {minSpan, isPace},
+        {minSpan, isPace, walkingSide},
       ),
-    [lines, minSpan, isPace],
+    [lines, minSpan, isPace, walkingSide],
   );
   const plot = {lines, axis, width, height: PLOT_HEIGHT};
   const range = {min: formatTick(axis.bottom), max: formatTick(axis.top)};

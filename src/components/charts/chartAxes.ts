@@ -5,6 +5,8 @@ export interface ValueAxisOptions {
   minSpan: number;
   /** Pace is in seconds per unit: ticks fall on round clock values, and lower values plot higher. */
   isPace?: boolean;
+  /** The direction in which walking moves the values. Walk breaks do not stretch the axis. */
+  walkingSide?: 'low' | 'high';
 }
 
 export interface ValueAxis {
@@ -19,30 +21,39 @@ export interface TimeAxis {
   ticks: {timeS: number; value: number}[];
 }
 
-const MAX_VALUE_STEP_COUNT = 4;
+const MAX_VALUE_STEP_COUNT = 5;
 const MAX_TIME_STEP_COUNT = 5;
-const PACE_STEPS_S = [5, 10, 15, 20, 30, 60, 120, 180, 300, 600, 900, 1800, 3600];
-const TIME_STEPS_S = [5, 10, 15, 30, 60, 120, 300, 600, 900, 1200, 1800, 3600, 7200, 10_800];
-const LONGEST_TIME_STEPS_S = [6 * 3600, 12 * 3600];
-/** The share of values at each end that may lie outside the axis. */
-const OUTLIER_SHARE = 0.04;
-/** A pace this many times the median is a walk or a stop, and does not stretch the axis. */
-const MAX_PACE_TO_MEDIAN_RATIO = 1.7;
+const PACE_STEPS_S = [5, 10, 15, 30, 60, 120, 180, 300, 600, 900, 1800, 3600];
+const TIME_STEPS_S = [
+  ...[5, 10, 15, 30],
+  ...[1, 2, 5, 10, 15, 20, 30].map(minutes => minutes * 60),
+  ...[1, 2, 3, 6, 12].map(hours => hours * 3600),
+];
+/**
+ * The bulk of the values is all but `share` of them at each end. The axis extends beyond the bulk
+ * by at most `margin` times its range. The running side is wide, since a short sprint matters.
+ */
+const TAILS = {
+  neutral: {share: 0.04, margin: 0.5},
+  walking: {share: 0.2, margin: 0.8},
+  running: {share: 0.04, margin: 4},
+};
 
 function getQuantile(sortedValues: number[], share: number) {
   return sortedValues[Math.round(share * (sortedValues.length - 1))] ?? 0;
 }
 
 /** The range of the values, without those that lie far outside the bulk. */
-function getInlierRange(sortedValues: number[], {minSpan, isPace}: ValueAxisOptions) {
-  const slowestPace = getQuantile(sortedValues, 0.5) * MAX_PACE_TO_MEDIAN_RATIO;
-  const candidates = isPace ? sortedValues.filter(value => value <= slowestPace) : sortedValues;
-  const low = getQuantile(candidates, OUTLIER_SHARE);
-  const high = getQuantile(candidates, 1 - OUTLIER_SHARE);
-  const margin = Math.max(high - low, minSpan) / 2;
-  // A short sprint is the point of a pace chart, so the fast side has the wider margin.
-  const lowerLimit = isPace ? Math.min(low - margin, low * 0.6) : low - margin;
-  const inliers = candidates.filter(value => value >= lowerLimit && value <= high + margin);
+function getInlierRange(sortedValues: number[], {minSpan, walkingSide}: ValueAxisOptions) {
+  const getTail = (side: 'low' | 'high') =>
+    walkingSide ? TAILS[side === walkingSide ? 'walking' : 'running'] : TAILS.neutral;
+  const [lowTail, highTail] = [getTail('low'), getTail('high')];
+  const low = getQuantile(sortedValues, lowTail.share);
+  const high = getQuantile(sortedValues, 1 - highTail.share);
+  const bulkSpan = Math.max(high - low, minSpan);
+  const inliers = sortedValues.filter(
+    value => value >= low - lowTail.margin * bulkSpan && value <= high + highTail.margin * bulkSpan,
+  );
   const [min, max] = [getQuantile(inliers, 0), getQuantile(inliers, 1)];
   const padding = Math.max(0, minSpan - (max - min)) / 2;
   return {min: min >= 0 ? Math.max(0, min - padding) : min - padding, max: max + padding};
@@ -77,15 +88,12 @@ export function createValueAxis(seriesList: Series[], options: ValueAxisOptions)
 }
 
 /** Where `value` plots, from 0 at the bottom to 1 at the top. An outlier plots on the edge. */
-export function getAxisFraction({bottom, top}: ValueAxis, value: number) {
+export function getAxisFraction({bottom, top}: Omit<ValueAxis, 'ticks'>, value: number) {
   return Math.max(0, Math.min(1, (value - bottom) / (top - bottom)));
 }
 
 export function createTimeAxis(durationS: number): TimeAxis {
-  const stepS =
-    [...TIME_STEPS_S, ...LONGEST_TIME_STEPS_S].find(
-      value => durationS / value <= MAX_TIME_STEP_COUNT,
-    ) ?? durationS;
+  const stepS = TIME_STEPS_S.find(value => durationS / value <= MAX_TIME_STEP_COUNT) ?? durationS;
   const unit = stepS >= 3600 ? 'h' : stepS >= 60 ? 'min' : 's';
   const secondsPerUnit = {s: 1, min: 60, h: 3600}[unit];
   const ticks = Array.from({length: Math.floor(durationS / stepS) + 1}, (_, index) => ({

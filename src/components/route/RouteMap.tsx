@@ -10,7 +10,7 @@ import {
 } from '../../domain/route/projection';
 import type {RouteSummary} from '../../domain/summary/summary';
 import type {Units} from '../../domain/units';
-import {useLayoutWidth} from '../../hooks/useLayoutWidth';
+import {useLayoutSize} from '../../hooks/useLayoutSize';
 import {colors, radii, scaleSize, spacing, type ColorName} from '../../theme';
 import {Icon} from '../Icon';
 import {Text} from '../Text';
@@ -123,7 +123,7 @@ function MapLayers({route, units, width}: RouteMapProps & {width: number}) {
 
 /** A route on a distance grid, with its start, finish and distance markers. */
 export const RouteMap = memo(function RouteMap(props: RouteMapProps) {
-  const {width, onLayout} = useLayoutWidth();
+  const [{width}, onLayout] = useLayoutSize();
   return (
     <View onLayout={onLayout} style={styles.map}>
       {width > 0 && <MapLayers {...props} width={width} />}

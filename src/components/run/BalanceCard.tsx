@@ -49,7 +49,7 @@ function BalanceRow({metric, balance, onSelectMetric}: BalanceRowProps) {
 
   const content = (
     <>
-      <View style={styles.line}>
+      <View style={[styles.line, styles.heading]}>
         <Text variant="label" style={styles.name}>
           {getMetricLabel(metric)}
         </Text>
@@ -128,6 +128,7 @@ const styles = StyleSheet.create({
   legendDot: {width: 8, height: 8, borderRadius: radii.pill},
   verdict: {marginTop: -spacing.sm},
   line: {flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between'},
+  heading: {marginBottom: spacing.xxs},
   name: {flex: 1},
   side: {minWidth: 50},
   bar: {flex: 1, flexDirection: 'row', gap: spacing.xxs, height: BAR_HEIGHT, marginHorizontal: 2},

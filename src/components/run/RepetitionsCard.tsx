@@ -20,7 +20,7 @@ import {Pill} from '../Chip';
 import {Divider} from '../Divider';
 import {StatRow, type Stat} from '../StatRow';
 import {Text} from '../Text';
-import {formatChange, formatLapDistance} from './formatRunValues';
+import {formatChange, formatPlannedDistance} from './formatRunValues';
 import {createPaceBarScale, findFastestIndex} from './paceBars';
 import type {RunCardProps} from './runCard';
 
@@ -38,7 +38,9 @@ function describePlan(
     return i18n.t('runDetail.repetitions.open', {count});
   }
   const step =
-    end.type === 'time' ? formatDuration(end.durationS) : formatLapDistance(end.distanceM, units);
+    end.type === 'time'
+      ? formatDuration(end.durationS)
+      : formatPlannedDistance(end.distanceM, units);
   return i18n.t('runDetail.repetitions.plan', {count, step});
 }
 

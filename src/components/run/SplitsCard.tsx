@@ -25,7 +25,10 @@ function analyzeSplits(splits: Interval[], units: Units) {
   const fullPaces = splits.map(split => (isPartialSplit(split, units) ? null : split.paceSPerKm));
   const fullCount = fullPaces.filter(pace => pace !== null).length;
   return {
-    getBarFraction: createPaceBarScale(splits.map(({paceSPerKm}) => paceSPerKm)),
+    // A last split of a few meters can have any pace, so it does not set the scale.
+    getBarFraction: createPaceBarScale(
+      fullCount > 0 ? fullPaces : splits.map(split => split.paceSPerKm),
+    ),
     fastestIndex: fullCount > 1 ? findFastestIndex(fullPaces) : -1,
     hasCadence: splits.some(({cadenceSpm}) => cadenceSpm !== null),
     hasContact: splits.some(({contactMs}) => contactMs !== null),

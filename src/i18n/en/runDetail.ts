@@ -97,9 +97,9 @@ export const runDetail = {
   balance: {
     title: 'Balance',
     imbalance: 'Imbalance',
-    even: 'Your feet are within 3% of each other on every measure.',
-    uneven_one: 'Your feet differ by more than 3% on {{count}} measure.',
-    uneven_other: 'Your feet differ by more than 3% on {{count}} measures.',
+    even: 'No imbalance above 3% in this run.',
+    uneven_one: '{{count}} measure shows an imbalance above 3%.',
+    uneven_other: '{{count}} measures show an imbalance above 3%.',
     label: '{{metric}}: left {{leftPct}}%, right {{rightPct}}%',
     flaggedLabel: '{{metric}}: left {{leftPct}}%, right {{rightPct}}%, imbalance',
   },
@@ -121,7 +121,7 @@ export const runDetail = {
       recovery: 'Recovery',
       coolDown: 'Cool-down',
     },
-    balance: 'L {{leftPct}} / R {{rightPct}}',
+    balance: 'L {{leftPct}}% R {{rightPct}}%',
     showAll: 'Show all {{count}} laps',
   },
   repetitions: {

@@ -174,7 +174,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     columnGap: spacing.sm,
   },
-  rows: {gap: spacing.sm, marginVertical: -spacing.xs},
+  rows: {gap: spacing.sm},
   notes: {
     flexDirection: 'row',
     alignItems: 'center',

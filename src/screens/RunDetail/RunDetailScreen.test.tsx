@@ -85,7 +85,7 @@ describe('content', () => {
     await openRunDetail({lapDistanceM: 800, contactLeftPct: 52});
 
     expect(listLabels(/^Lap 2/)).toEqual([
-      expect.stringMatching(/^Lap 2, 3:20, 800 m, 4:10 \/km, \d+ spm · \d+ ms · L 52.0 \/ R 48.0$/),
+      expect.stringMatching(/^Lap 2, 3:20, 800 m, 4:10 \/km, \d+ spm · \d+ ms · L 52.0% R 48.0%$/),
     ]);
   });
 

@@ -1,6 +1,5 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {EmptyState} from '../../components/EmptyState';
 import {ExportSheet} from '../../components/export/ExportSheet';
 import {IconButton} from '../../components/IconButton';
 import {Screen} from '../../components/Screen';
@@ -15,6 +14,7 @@ import {ActionsSheet, type RunAction} from './ActionsSheet';
 import {CorrectionSheet} from './CorrectionSheet';
 import {DeleteRunDialog} from './DeleteRunDialog';
 import {EditRunSheet} from './EditRunSheet';
+import {MissingRun} from './MissingRun';
 import {OverviewCard} from './OverviewCard';
 import {RunCards} from './RunCards';
 import {SummaryPlaceholder} from './SummaryPlaceholder';
@@ -39,13 +39,7 @@ export function RunDetailScreen({navigation, route}: RootScreenProps<'RunDetail'
   if (!run) {
     return (
       <Screen title={t('runDetail.title')} onBack={goBack}>
-        <EmptyState
-          icon="delete-outline"
-          tone="neutral"
-          title={t('runDetail.missing.title')}
-          message={t('runDetail.missing.message')}
-          action={{label: t('runDetail.missing.action'), onPress: goBack}}
-        />
+        <MissingRun onBack={goBack} />
       </Screen>
     );
   }
