@@ -84,7 +84,7 @@ test('trends with few runs', async ({app, page, capture}) => {
   await app.addRun({daysAgo: 108, contactLeftPct: 52.4});
   await app.addRun({daysAgo: 122, contactLeftPct: 52.8});
   await capture('trends-empty-period', KM_ONLY);
-  await pressButton(page, 'Earlier period');
+  await pressButton(page, 'Show earlier runs');
   await capture('trends-imbalance', KM_ONLY);
 });
 

@@ -6,7 +6,7 @@ it.each([
   ['speedMps', 0.4, 'km', '-- /km'],
   ['contactMs', 243.6, 'mi', '244 ms'],
   ['verticalRatioPct', 7.56, 'km', '7.6%'],
-  ['pitchDeg', -0.04, 'km', '0.0°'],
+  ['pitchDeg', -0.04, 'km', '0.0 deg'],
   ['strideM', null, 'km', '-- m'],
 ])('formats %s of %d in %s as %s', (metric, value, units, expectedText) => {
   expect(formatMetric(metric, value, units)).toBe(expectedText);

@@ -65,7 +65,7 @@ export function formatMetricValue(metric: Metric, value: number | null, units: U
 /** Formats a stored value with its unit: "244 ms", "7.6%". */
 export function formatMetric(metric: Metric, value: number | null, units: Units) {
   const unit = getMetricUnit(metric, units);
-  const separator = unit === '%' || unit === '°' ? '' : ' ';
+  const separator = unit === '%' ? '' : ' ';
   return `${formatMetricValue(metric, value, units)}${separator}${unit}`;
 }
 

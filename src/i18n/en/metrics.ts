@@ -28,7 +28,7 @@ export const metrics = {
     cm: 'cm',
     ms: 'ms',
     percent: '%',
-    degree: '°',
+    degree: 'deg',
     kNPerM: 'kN/m',
     mps: 'm/s',
     watt: 'W',
@@ -50,7 +50,7 @@ export const metrics = {
     verticalRatioPct:
       'Your bounce compared with your stride. The lower it is, the more of each step goes forward instead of up.',
     pitchDeg:
-      'How your foot is tilted as it lands. Above zero your toes point up and the heel lands first; below zero the forefoot does. No landing is right for everyone.',
+      'How your foot is tilted as it lands. Above zero your toes point up and the heel lands first; below zero the forefoot does. No one way of landing suits everyone.',
     rollDeg:
       'How your foot leans sideways as it lands. Above zero the outer edge touches first, and the foot then rolls inward.',
     stiffnessKnM:
@@ -116,7 +116,7 @@ export const metrics = {
     usualTitle: 'At {{paceBand}}',
     usual: 'Your usual',
     difference: 'Difference',
-    usualBasis: 'Your usual is the middle value of {{runCount}} earlier runs at this pace.',
+    usualBasis: 'Based on {{runCount}} earlier runs at this pace.',
     usualPending:
       'Once you have {{runCount}} earlier runs at a similar pace, this run is compared with them here.',
     usualUnsteady: 'This run has no full minute of steady running to compare.',
@@ -159,7 +159,7 @@ export const metrics = {
     early: 'Early',
     late: 'Late',
     row: '{{label}}, early {{early}}, late {{late}}',
-    basis: 'Compares {{minutes}} min early with {{minutes}} min late, around {{pace}}.',
+    basis: '{{minutes}} min of each, at about {{pace}}.',
   },
   efforts: {
     title: 'Best efforts',

@@ -17,6 +17,7 @@ export const trends = {
     shortMonthFormat: 'MMM',
     monthFormat: 'MMM YYYY',
   },
+  noRuns: {title: 'No runs in this period', action: 'Show earlier runs'},
   distance: {
     title: 'Distance',
     runCount_one: '{{count}} run',
@@ -43,12 +44,14 @@ export const trends = {
     noRuns: 'No runs with two pods',
     shareUnit: '% left / right',
     hint: 'The left foot’s share. Inside the shaded band, your feet are within 3% of each other.',
-    persistentTitle: 'An imbalance that keeps showing',
+    persistentTitle: 'A lasting imbalance',
     persistent: {
       left: '{{metric}} was higher on the left in {{imbalancedRunCount}} of the last {{runCount}} runs.',
       right:
         '{{metric}} was higher on the right in {{imbalancedRunCount}} of the last {{runCount}} runs.',
     },
+    others_one: 'One more measure stays uneven too.',
+    others_other: '{{count}} more measures stay uneven too.',
     swapHint: 'To rule out the pods, swap them between your shoes and pair them again.',
     empty: 'Run with a pod on each shoe to follow your left and right balance here.',
   },

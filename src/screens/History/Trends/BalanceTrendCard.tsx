@@ -9,6 +9,7 @@ import {
   buildBalanceTrend,
   findPersistentImbalances,
   listBalanceMetrics,
+  type PersistentImbalance,
 } from '../../../core/trends/balanceTrend';
 import type {BucketFigures} from '../../../core/trends/gaitTrend';
 import {MAX_BALANCED_DIFFERENCE_PCT} from '../../../domain/summary/formulas';
@@ -22,13 +23,33 @@ const BALANCED_RANGE = {
   min: 50 - MAX_BALANCED_DIFFERENCE_PCT / 2,
   max: 50 + MAX_BALANCED_DIFFERENCE_PCT / 2,
 };
-const MAX_DESCRIBED_IMBALANCE_COUNT = 3;
 
 /** Centered on an even share. */
 function createShareAxis(leftPcts: Series): ValueAxis {
   const maxOffset = Math.max(...leftPcts.map(leftPct => Math.abs((leftPct ?? 50) - 50)));
-  const extent = Math.max(MAX_BALANCED_DIFFERENCE_PCT, Math.ceil(maxOffset));
+  const extent = Math.max(MAX_BALANCED_DIFFERENCE_PCT, Math.floor(maxOffset) + 1);
   return {bottom: 50 - extent, top: 50 + extent, ticks: [50 - extent, 50, 50 + extent]};
+}
+
+interface ImbalanceBannerProps {
+  imbalance: PersistentImbalance;
+  otherCount: number;
+}
+
+function ImbalanceBanner({imbalance: {side, metric, ...counts}, otherCount}: ImbalanceBannerProps) {
+  const {t} = useTranslation();
+  const sentences = [
+    t(`trends.balance.persistent.${side}`, {metric: getMetricLabel(metric), ...counts}),
+    otherCount > 0 && t('trends.balance.others', {count: otherCount}),
+    t('trends.balance.swapHint'),
+  ];
+  return (
+    <Banner
+      tone="warning"
+      title={t('trends.balance.persistentTitle')}
+      message={sentences.filter(Boolean).join(' ')}
+    />
+  );
 }
 
 interface BalanceTrendCardProps extends PeriodProps {
@@ -57,11 +78,7 @@ export function BalanceTrendCard({bucketFigures, ...periodProps}: BalanceTrendCa
   }
 
   const leftPcts = buildBalanceTrend(bucketFigures, metric);
-  const sentences = imbalances
-    .slice(0, MAX_DESCRIBED_IMBALANCE_COUNT)
-    .map(({side, metric: imbalancedMetric, ...counts}) =>
-      t(`trends.balance.persistent.${side}`, {metric: getMetricLabel(imbalancedMetric), ...counts}),
-    );
+  const imbalance = imbalances.find(candidate => candidate.metric === metric) ?? imbalances[0];
 
   function describeBucket(index: number) {
     const leftPct = leftPcts[index] ?? null;
@@ -74,13 +91,7 @@ export function BalanceTrendCard({bucketFigures, ...periodProps}: BalanceTrendCa
 
   return (
     <Card title={t('trends.balance.title')}>
-      {sentences.length > 0 && (
-        <Banner
-          tone="warning"
-          title={t('trends.balance.persistentTitle')}
-          message={[...sentences, t('trends.balance.swapHint')].join(' ')}
-        />
-      )}
+      {imbalance && <ImbalanceBanner imbalance={imbalance} otherCount={imbalances.length - 1} />}
       <MetricChips
         label={t('trends.balance.metric')}
         metrics={metrics}

@@ -5,7 +5,7 @@ import {AxisLabel} from '../../../components/charts/TimeChart';
 import {MetricText} from '../../../components/MetricText';
 import {Text} from '../../../components/Text';
 import type {Bucket, BucketUnit} from '../../../core/trends/trendPeriod';
-import {useLayoutWidth} from '../../../hooks/useLayoutWidth';
+import {useLayoutSize} from '../../../hooks/useLayoutSize';
 import {spacing, typography} from '../../../theme';
 import {formatBucket, formatBucketStart} from './bucketLabels';
 import {BucketPlot, PLOT_HEIGHT, PLOT_MARGIN, type BucketPlotProps} from './BucketPlot';
@@ -32,7 +32,7 @@ interface BucketChartProps extends PeriodProps, Omit<BucketPlotProps, 'selectedI
 /** A chart of weeks or months. A tap selects one; at first it is the latest that has a value. */
 export function BucketChart(props: BucketChartProps) {
   const {buckets, bucketUnit, label, formatTick, describeBucket, ...plotProps} = props;
-  const {width, onLayout} = useLayoutWidth();
+  const [{width}, onLayout] = useLayoutSize();
   const [tappedBucketMs, setTappedBucketMs] = useState<number | null>(null);
   const tappedIndex = buckets.findIndex(({firstDayMs}) => firstDayMs === tappedBucketMs);
   const latestIndex = plotProps.values.map(value => value !== null).lastIndexOf(true);

@@ -40,7 +40,7 @@ export function DistanceCard({buckets, bucketUnit, hasEarlierRuns}: DistanceCard
         label={t('trends.distance.title')}
         buckets={buckets}
         bucketUnit={bucketUnit}
-        values={distances}
+        values={distances.map(distance => distance || null)}
         axis={createValueAxis([[0, Math.max(...distances)]], {minSpan: MIN_AXIS_DISTANCE})}
         formatTick={String}
         describeBucket={describeBucket}

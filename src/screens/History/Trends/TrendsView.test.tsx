@@ -1,4 +1,4 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {fireEvent, screen, within} from '@testing-library/react-native';
 import {buildRun} from '../../../../dev/testing/builders';
 import {createTestCore} from '../../../../dev/testing/createTestCore';
 import {actAndFlush, pressControl, renderComponent} from '../../../../dev/testing/renderApp';
@@ -65,6 +65,28 @@ it('steps to an earlier week for a screen reader', async () => {
   fireEvent(getChart('Cadence'), 'accessibilityAction', {nativeEvent: {actionName: 'decrement'}});
 
   expectReadout('Cadence', '4 Jan – 10 Jan, 162 spm, +2 spm since 28 Dec');
+});
+
+it('selects the week under a tap', async () => {
+  await renderComponent(await createCoreWithRuns(), <TrendsView />);
+  const touchArea = within(getChart('Distance')).getByTestId('bucket-touch-area');
+  fireEvent(touchArea, 'layout', {nativeEvent: {layout: {width: 240, height: 150}}});
+
+  fireEvent(touchArea, 'responderRelease', {nativeEvent: {locationX: 25}});
+
+  expectReadout('Distance', '2 Nov – 8 Nov, 0.0 km, 0 runs');
+});
+
+it('leads from a period without runs to the earlier ones', async () => {
+  const core = await createTestCore();
+  for (const daysAgo of [100, 101, 102]) {
+    await storeTestRun(core, {daysAgo});
+  }
+  await renderComponent(core, <TrendsView />);
+
+  await pressControl('Show earlier runs');
+
+  expect(screen.getByLabelText('Total, 7.2 km')).toBeTruthy();
 });
 
 it('shows another pace band', async () => {

@@ -79,6 +79,7 @@ function PeriodTrends({runs}: {runs: Run[]}) {
     return buildTrendPeriod(runs, bucketUnit, pageIndex, now);
   }, [runs, bucketUnit, pageIndex, clock]);
   const {buckets, hasEarlierRuns} = period;
+  const showEarlierPeriod = () => setSelection({bucketUnit, pageIndex: pageIndex + 1});
 
   return (
     <>
@@ -94,7 +95,7 @@ function PeriodTrends({runs}: {runs: Run[]}) {
           previous={{
             label: t('trends.period.earlier'),
             isDisabled: !hasEarlierRuns,
-            onPress: () => setSelection({bucketUnit, pageIndex: pageIndex + 1}),
+            onPress: showEarlierPeriod,
           }}
           next={{
             label: t('trends.period.later'),
@@ -103,8 +104,22 @@ function PeriodTrends({runs}: {runs: Run[]}) {
           }}
         />
       </Card>
-      <DistanceCard buckets={buckets} bucketUnit={bucketUnit} hasEarlierRuns={hasEarlierRuns} />
-      <FormTrends buckets={buckets} bucketUnit={bucketUnit} runs={period.runs} />
+      {period.runs.length > 0 ? (
+        <>
+          <DistanceCard buckets={buckets} bucketUnit={bucketUnit} hasEarlierRuns={hasEarlierRuns} />
+          <FormTrends buckets={buckets} bucketUnit={bucketUnit} runs={period.runs} />
+        </>
+      ) : (
+        <EmptyState
+          icon="calendar-blank-outline"
+          title={t('trends.noRuns.title')}
+          action={
+            hasEarlierRuns
+              ? {label: t('trends.noRuns.action'), onPress: showEarlierPeriod}
+              : undefined
+          }
+        />
+      )}
     </>
   );
 }
