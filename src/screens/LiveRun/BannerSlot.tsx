@@ -61,7 +61,11 @@ function LiveBanner({text, icon, color}: {text: string; icon: IconName; color: C
     AccessibilityInfo.announceForAccessibility(text);
   }, [text]);
   return (
-    <View role="alert" style={[styles.banner, {backgroundColor: colors[color]}]}>
+    <View
+      accessible
+      role="alert"
+      aria-label={text}
+      style={[styles.banner, {backgroundColor: colors[color]}]}>
       <Icon name={icon} size={20} />
       <Text
         variant="label"

@@ -1,9 +1,8 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {fireEvent, screen, within} from '@testing-library/react-native';
 import {createRunnerCore} from '../../../dev/testing/createRunnerCore';
 import {createTestCore, killTestCore} from '../../../dev/testing/createTestCore';
 import {actAndFlush, pressControl, renderApp} from '../../../dev/testing/renderApp';
 import {renderLiveRun} from '../../../dev/testing/renderLiveRun';
-import {activeRunEnded} from '../../core/recording/recording.slice';
 import {selectVisibleRuns} from '../../core/runs/runs.selectors';
 
 const listDistancesM = core => selectVisibleRuns(core.getState()).map(run => run.distanceM);
@@ -23,13 +22,13 @@ async function holdStop(durationMs) {
   jest.useRealTimers();
 }
 
-/** A run of 100 s whose app was then gone for 20 minutes. */
-async function renderInterruptedRun() {
+/** A run of 100 s whose app was then gone for `downtimeS`. */
+async function renderInterruptedRun(downtimeS = 1200) {
   const killedCore = await createRunnerCore();
   killedCore.recording.startRun({mode: 'treadmill', workout: null, isLocationUsed: false});
   await killedCore.services.clock.advanceTime(100_000);
   const phone = killTestCore(killedCore);
-  await phone.clock.advanceTime(1_200_000);
+  await phone.clock.advanceTime(downtimeS * 1000);
   const core = await createTestCore(phone);
   await renderApp(core);
   return core;
@@ -104,18 +103,19 @@ test('a failed save can be repeated', async () => {
 });
 
 test('a run that ends at the duration limit shows a notice', async () => {
-  const core = await renderLiveRun();
+  await renderInterruptedRun(49 * 3600);
 
-  await actAndFlush(() => core.dispatch(activeRunEnded({id: 'run', isAtDurationLimit: true})));
+  await pressControl('I kept running');
 
-  expect(screen.getByText('Run saved at 48 hours')).toBeOnTheScreen();
+  expect(await screen.findByText('Run saved at 48 hours')).toBeOnTheScreen();
 });
 
 describe('after a long interruption', () => {
   test('Resume continues without the gap', async () => {
     await renderInterruptedRun();
 
-    await pressControl('Resume');
+    const dialog = within(screen.getByLabelText('Your run was interrupted'));
+    await actAndFlush(() => fireEvent.press(dialog.getByRole('button', {name: 'Resume'})));
 
     expect(screen.getByLabelText('Time, 1:40 elapsed')).toBeOnTheScreen();
     expect(screen.getByRole('button', {name: 'Pause'})).toBeOnTheScreen();
