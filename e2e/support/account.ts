@@ -39,3 +39,13 @@ export async function openSignedIn(app: AppDriver, email = createUniqueEmail()) 
   await expect(app.page.getByRole('tab', {name: 'Home'})).toBeVisible();
   return {userId, email};
 }
+
+export async function openFeedback(app: AppDriver) {
+  await app.openTab('Profile');
+  await app.page.getByRole('button', {name: /^Feedback/}).click();
+}
+
+export async function sendFeedback({page}: AppDriver, text: string) {
+  await page.getByRole('textbox', {name: 'Your message'}).fill(text);
+  await page.getByRole('button', {name: 'Send feedback'}).click();
+}

@@ -5,9 +5,9 @@ import {Button} from '../../components/Button';
 import {Dialog} from '../../components/Dialog';
 import {Sheet} from '../../components/Sheet';
 import {TextField} from '../../components/TextField';
-import {profileEdited} from '../../core/profile/profile.slice';
+import {editProfile} from '../../core/profile/profile.thunks';
 import {MAX_DISPLAY_NAME_LENGTH} from '../../domain/profile/profile';
-import {useCore} from '../../hooks/useCore';
+import {useAppDispatch} from '../../hooks/useCore';
 
 interface DisplayNameSheetProps {
   displayName: string;
@@ -16,13 +16,12 @@ interface DisplayNameSheetProps {
 
 export function DisplayNameSheet({displayName, onClose}: DisplayNameSheetProps) {
   const {t} = useTranslation();
-  const {dispatch, services} = useCore();
+  const dispatch = useAppDispatch();
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const form = useFormik({
     initialValues: {displayName},
     onSubmit(values) {
-      const changes = {displayName: values.displayName.replace(/\s+/g, ' ').trim()};
-      dispatch(profileEdited({changes, wallTimeMs: services.clock.getWallTimeMs()}));
+      dispatch(editProfile({displayName: values.displayName.replace(/\s+/g, ' ').trim()}));
       onClose();
     },
   });
