@@ -95,7 +95,7 @@ test.describe('accounts', {tag: '@firebase'}, () => {
     await sendFeedback(app, FEEDBACK_TEXT);
     await expect.poll(() => listRunIds(userId)).toEqual([run.id]);
     await expect.poll(() => listFeedbackTexts(userId)).toEqual([FEEDBACK_TEXT]);
-    await page.getByRole('button', {name: 'Back'}).click();
+    await page.getByRole('button', {name: 'Back', exact: true}).click();
 
     await page.getByRole('button', {name: 'Delete account'}).click();
     await page.getByRole('textbox', {name: 'Type DELETE to confirm'}).fill('delete ');

@@ -14,7 +14,7 @@ const NO_UNITS: CaptureOptions = {units: ['km']};
 const TOP_ONLY: CaptureOptions = {units: ['km'], isFullLength: false};
 
 function pressButton({page}: AppDriver, name: string | RegExp) {
-  return page.getByRole('button', {name}).last().click();
+  return page.getByRole('button', {name, exact: true}).last().click();
 }
 
 async function waitForToastEnd({page}: AppDriver, text: string) {

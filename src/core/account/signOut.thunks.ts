@@ -80,7 +80,10 @@ function startAccountOperation(
       return 'recording';
     }
     const currentStatus = selectAccountStatus(getState());
-    if (currentStatus === 'signedIn' || (currentStatus === 'revoked' && status === 'signingOut')) {
+    if (status === 'deleting' && (currentStatus === 'revoked' || currentStatus === 'signingOut')) {
+      return 'failed';
+    }
+    if (currentStatus === 'signedIn' || currentStatus === 'revoked') {
       dispatch(accountStatusChanged(status));
     }
     return dispatch(resumeAccountOperation());

@@ -17,9 +17,10 @@ export interface SignInTarget {
 export type TargetProblem = 'empty' | 'invalid' | 'missingCountryCode';
 export type ParsedTarget = {target: SignInTarget} | {problem: TargetProblem};
 
+/** yup alone accepts misplaced dots and a domain without a top-level part. */
 const emailSchema = string()
   .email()
-  .matches(/@.+\.[a-z][a-z0-9-]+$/);
+  .matches(/^[^.]+(\.[^.]+)*@.+\.[a-z][a-z0-9-]+$/);
 
 /** Converts full-width characters, and drops the invisible ones that a copied contact carries. */
 function normalizeText(text: string) {

@@ -48,15 +48,23 @@ export function FeedbackScreen() {
   const navigation = useAppNavigation();
   const canSendNow = useAppSelector(selectOnlineUserId) !== null;
   const scrollView = useRef<ScrollView>(null);
+  const isQueuing = useRef(false);
   const form = useFormik({
     initialValues: EMPTY_DRAFT,
     validationSchema: draftSchema,
     async onSubmit(draft, {resetForm, setStatus}) {
+      // A second tap can arrive before the button is drawn as busy.
+      if (isQueuing.current) {
+        return;
+      }
+      isQueuing.current = true;
       try {
         await dispatch(submitFeedback(draft));
       } catch {
         setStatus(t('feedback.screenshot.storeFailed'));
         return;
+      } finally {
+        isQueuing.current = false;
       }
       resetForm();
       Keyboard.dismiss();

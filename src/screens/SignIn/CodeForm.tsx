@@ -61,18 +61,23 @@ export function CodeForm({request, onResent, onChangeTarget, onSignedIn}: CodeFo
       }
     },
   });
-  const isIncomplete = form.touched.code && form.errors.code;
+  const {values, submitForm} = form;
+  const isComplete = values.code.length === CODE_LENGTH;
+  const codeError =
+    form.touched.code && form.errors.code ? t('account.code.incomplete') : getCodeError(outcome);
   const problemMessage = getProblemMessage(outcome);
-  const canRepeat = isRetryable(outcome) && form.values.code.length === CODE_LENGTH;
+  const canRepeat = isRetryable(outcome) && isComplete;
 
-  async function changeCode(code: string) {
-    if (form.isSubmitting || code === form.values.code) {
-      return;
+  useEffect(() => {
+    if (isComplete) {
+      void submitForm();
     }
-    setOutcome(null);
-    await form.setFieldValue('code', code);
-    if (code.length === CODE_LENGTH) {
-      await form.submitForm();
+  }, [values.code, isComplete, submitForm]);
+
+  function changeCode(code: string) {
+    if (!form.isSubmitting && code !== values.code) {
+      setOutcome(null);
+      void form.setFieldValue('code', code);
     }
   }
 
@@ -98,16 +103,12 @@ export function CodeForm({request, onResent, onChangeTarget, onSignedIn}: CodeFo
         </Text>
       </SignInHeading>
       <Card>
-        <CodeField
-          code={form.values.code}
-          error={isIncomplete ? t('account.code.incomplete') : getCodeError(outcome)}
-          onChange={changeCode}
-        />
+        <CodeField code={values.code} error={codeError} onChange={changeCode} />
         {problemMessage !== null && <Banner tone="warning" message={problemMessage} />}
         <Button
           label={canRepeat ? t('common.tryAgain') : t('account.code.submit')}
           isLoading={form.isSubmitting}
-          onPress={form.submitForm}
+          onPress={submitForm}
         />
         <View>
           <Button
