@@ -5,7 +5,10 @@
  */
 import {deleteApp, getApp} from 'firebase/app';
 import {createMemoryStorage} from '../../../dev/standIns/memoryStorage';
-import {createPhoneFirebaseServices} from './phoneFirebase';
+
+// Under that condition Firestore is an ES module, which this Jest project cannot load.
+jest.doMock('firebase/firestore/lite', () => ({getFirestore: () => ({}), setLogLevel: () => {}}));
+const {createPhoneFirebaseServices} = jest.requireActual('./phoneFirebase');
 
 const CONFIG = {projectId: 'demo-instep', apiKey: 'key', appId: 'app'};
 const STORED_USER = {
@@ -15,6 +18,8 @@ const STORED_USER = {
   stsTokenManager: {refreshToken: 'refresh', accessToken: 'expired', expirationTime: 1},
 };
 
+// The SDK leaves its request timeout running after a failed request.
+jest.useFakeTimers();
 const fetchOffline = jest.spyOn(globalThis, 'fetch');
 
 beforeEach(() => fetchOffline.mockReset().mockRejectedValue(new TypeError('Network failed')));
