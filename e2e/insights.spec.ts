@@ -42,7 +42,7 @@ test('Trends shows distance, a lasting imbalance and the run that set a record',
   await expect(
     page.getByText('Contact time was higher on the left in 3 of the last 3'),
   ).toBeVisible();
-  await page.getByRole('button', {name: '1 km, 4:10'}).click();
+  await page.getByRole('button', {name: /^1 km, .*, 4:10$/}).click();
   await expect(page.getByRole('heading', {name: 'Tempo'})).toBeVisible();
   await expect(page.getByText('Record', {exact: true})).toHaveCount(2);
 });

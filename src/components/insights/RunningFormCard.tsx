@@ -47,7 +47,7 @@ function MetricTile({metric, value, onPress}: MetricTileProps) {
       accessibilityHint={t('metrics.runningForm.hint')}
       onPress={onPress}
       style={styles.tile}>
-      <Text variant="caption" color="textSecondary">
+      <Text variant="caption" color="textSecondary" style={styles.label}>
         {label}
       </Text>
       <View style={styles.valueRow}>
@@ -105,6 +105,8 @@ const styles = StyleSheet.create({
     borderRadius: radii.tile,
     backgroundColor: colors.background,
   },
+  // Keeps the figures of a row level when one label wraps.
+  label: {flexGrow: 1},
   valueRow: {flexDirection: 'row', alignItems: 'center'},
   value: {flex: 1},
   zone: {gap: spacing.xs, paddingTop: spacing.xs},

@@ -50,8 +50,8 @@ export const trends = {
       right:
         '{{metric}} was higher on the right in {{imbalancedRunCount}} of the last {{runCount}} runs.',
     },
-    others_one: 'One more measure stays uneven too.',
-    others_other: '{{count}} more measures stay uneven too.',
+    others_one: 'Another measure stays uneven too.',
+    others_other: 'Another {{count}} measures stay uneven too.',
     swapHint: 'To rule out the pods, swap them between your shoes and pair them again.',
     empty: 'Run with a pod on each shoe to follow your left and right balance here.',
   },

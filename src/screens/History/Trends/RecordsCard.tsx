@@ -27,7 +27,7 @@ function RecordRow({effort, durationS, run}: EffortRecord) {
   });
   return (
     <Touchable
-      aria-label={[title, duration, subtitle].join(', ')}
+      aria-label={[title, subtitle, duration].join(', ')}
       onPress={() => navigation.navigate('RunDetail', {runId: run.id})}>
       <ListRow
         title={title}
