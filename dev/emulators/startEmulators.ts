@@ -84,6 +84,8 @@ export async function startEmulators({portOffset, dataDirectory}: EmulatorOption
         FUNCTIONS_DISCOVERY_TIMEOUT: '60',
         // The CLI asks npm for the latest firebase-functions version.
         npm_config_offline: 'true',
+        // The CLI posts its status to an editor extension's fixed port. The inbox ignores it.
+        VSCODE_WEBHOOK_PORT: String(ports.inbox),
       },
     },
   );

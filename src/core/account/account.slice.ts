@@ -36,8 +36,16 @@ export const accountSlice = createSlice({
     /** Null whenever no cloud call may be made. */
     selectSyncUserId: state => (state.status === 'signedIn' ? state.userId : null),
     selectAccountStatus: state => state.status,
+    selectIsDeleting: ({status}) => status === 'deleting' || status === 'deleted',
+    selectHasPendingOperation: ({status}) => ['signingOut', 'deleting', 'deleted'].includes(status),
   },
 });
 
 export const {signedIn, accountStatusChanged, signedOut} = accountSlice.actions;
-export const {selectUserId, selectSyncUserId, selectAccountStatus} = accountSlice.selectors;
+export const {
+  selectUserId,
+  selectSyncUserId,
+  selectAccountStatus,
+  selectIsDeleting,
+  selectHasPendingOperation,
+} = accountSlice.selectors;

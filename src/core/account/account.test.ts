@@ -216,6 +216,14 @@ describe('deletion', () => {
     expect(selectSyncUserId(core.getState())).toBeNull();
   });
 
+  test('must finish before another sign-in', async () => {
+    const core = await createSignedInTestCore();
+    core.services.accountApi.faults.isDeletionReplyLost = true;
+    await core.dispatch(deleteAccount());
+
+    expect(await signIn(core)).toEqual({status: 'operationPending'});
+  });
+
   test('is repeated on reconnecting', async () => {
     const core = await createSignedInTestCore();
     core.services.accountApi.faults.isUnreachable = true;

@@ -5,11 +5,14 @@ import type {AppThunk} from '../core';
 import {selectHasActiveRun} from '../recording/recording.slice';
 import type {RootState} from '../rootReducer';
 import {settingsChanged} from '../settings/settings.slice';
-import {signedIn} from './account.slice';
+import {selectHasPendingOperation, signedIn} from './account.slice';
 import {clearAccountData} from './signOut.thunks';
 
-/** `recording`: the sign-in would hide the account whose run is being recorded. */
-type SignInFailure = {status: 'unreachable' | 'offline' | 'recording'};
+/**
+ * `recording`: the sign-in would hide the account whose run is being recorded. `operationPending`:
+ * a sign-out or deletion has not finished.
+ */
+type SignInFailure = {status: 'unreachable' | 'offline' | 'recording' | 'operationPending'};
 
 export type RequestCodeOutcome = RequestCodeResponse | SignInFailure;
 export type SignInOutcome = SignInResult | SignInFailure;
@@ -25,6 +28,9 @@ function callServer<Result>(
   sendRequest: () => Promise<Result>,
 ): AppThunk<Promise<Result | SignInFailure>> {
   return async (_dispatch, getState, {services}) => {
+    if (selectHasPendingOperation(getState())) {
+      return {status: 'operationPending'};
+    }
     if (isSwitchDuringRun(getState(), target)) {
       return {status: 'recording'};
     }

@@ -2,7 +2,7 @@ export const account = {
   signIn: {
     title: 'Sign in or sign up',
     headline: 'Keep every run safe',
-    tagline: 'One account for all your phones. No password to remember.',
+    tagline: 'On all your phones, with no password to remember.',
     channelLabel: 'Sign in with',
     channels: {email: 'Email', phone: 'Phone'},
     fields: {
@@ -55,6 +55,7 @@ export const account = {
     smsUnavailable: 'Codes by text message aren’t available yet. Sign in with your email.',
     disabled: 'This account has been turned off. Contact Instep support.',
     recording: 'Finish your run before switching to another account.',
+    operationPending: 'First finish signing out or deleting your account, in Profile.',
     rateLimited_one: 'Too many codes were requested. Try again in 1 minute.',
     rateLimited_other: 'Too many codes were requested. Try again in {{count}} minutes.',
   },
@@ -66,7 +67,7 @@ export const account = {
     upload: 'Upload',
   },
   card: {
-    guestTitle: 'You’re running as a guest',
+    guestTitle: 'Running as a guest',
     guestMessage: 'Sign in to back up your runs and see them on all your phones.',
     defaultName: 'Runner',
     signedIn: 'Signed in',

@@ -15,7 +15,7 @@ export const feedback = {
   screenshot: {
     add: 'Add a screenshot',
     added: 'Screenshot',
-    note: 'Stays on this phone and isn’t uploaded',
+    note: 'Kept on this phone, not uploaded',
     remove: 'Remove screenshot',
     tooLarge: 'That image is over 10 MB. Choose a smaller one.',
     pickFailed: 'That image couldn’t be opened. Choose another one.',

@@ -58,12 +58,14 @@ function FeedbackRow({item}: {item: FeedbackItem}) {
         <Text variant="label" numberOfLines={2}>
           {item.text}
         </Text>
-        <Text variant="caption" color="textSecondary">
-          {t(`feedback.categories.${item.category}`)} ·{' '}
-          {formatDate(item.createdAt, clock.getUtcOffsetMin(), 'day')}
-        </Text>
+        <View style={styles.details}>
+          <Text variant="caption" color="textSecondary">
+            {t(`feedback.categories.${item.category}`)} ·{' '}
+            {formatDate(item.createdAt, clock.getUtcOffsetMin(), 'day')}
+          </Text>
+          <Pill {...STATUS_PILLS[status]} label={t(`feedback.statuses.${status}`)} />
+        </View>
       </View>
-      <Pill {...STATUS_PILLS[status]} label={t(`feedback.statuses.${status}`)} />
     </View>
   );
 }
@@ -131,5 +133,12 @@ export function SentFeedbackCard() {
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
-  text: {flex: 1},
+  text: {flex: 1, gap: spacing.xxs},
+  details: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.xs,
+  },
 });

@@ -1,7 +1,7 @@
 import {useFormik} from 'formik';
 import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Keyboard, type ScrollView} from 'react-native';
+import {Keyboard, type ScrollView, type TextInput} from 'react-native';
 import {object, string} from 'yup';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
@@ -48,6 +48,7 @@ export function FeedbackScreen() {
   const navigation = useAppNavigation();
   const canSendNow = useAppSelector(selectOnlineUserId) !== null;
   const scrollView = useRef<ScrollView>(null);
+  const textInput = useRef<TextInput>(null);
   const isQueuing = useRef(false);
   const form = useFormik({
     initialValues: EMPTY_DRAFT,
@@ -75,6 +76,14 @@ export function FeedbackScreen() {
   const {category, text, screenshotUri, runId} = form.values;
   const length = countFeedbackCharacters(text);
 
+  function submitDraft() {
+    // Focusing scrolls the field, and so its error, into view.
+    if (!draftSchema.isValidSync(form.values)) {
+      textInput.current?.focus();
+    }
+    void form.submitForm();
+  }
+
   return (
     <Screen
       title={t('feedback.title')}
@@ -85,7 +94,7 @@ export function FeedbackScreen() {
           icon="send"
           label={t('feedback.send')}
           isLoading={form.isSubmitting}
-          onPress={form.submitForm}
+          onPress={submitDraft}
         />
       }>
       <QueuedFeedbackCard hasDraft={length > 0} />
@@ -101,6 +110,7 @@ export function FeedbackScreen() {
         />
         <TextField
           multiline
+          ref={textInput}
           label={t('feedback.textLabel')}
           placeholder={t(`feedback.placeholders.${category}`)}
           hint={t('common.characterCount', {length, maxLength: MAX_FEEDBACK_LENGTH})}

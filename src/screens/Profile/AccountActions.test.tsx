@@ -40,7 +40,7 @@ test('a confirmed sign-out shows the guest prompt', async () => {
 
   await pressConfirmation('Sign out');
 
-  expect(screen.getByText('You’re running as a guest')).toBeOnTheScreen();
+  expect(screen.getByText('Running as a guest')).toBeOnTheScreen();
 });
 
 test('deletion needs the confirmation word', async () => {

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {Card} from '../../components/Card';
 import {Divider} from '../../components/Divider';
 import {ListRow} from '../../components/ListRow';
-import {selectAccountStatus} from '../../core/account/account.slice';
+import {selectAccountStatus, selectIsDeleting} from '../../core/account/account.slice';
 import {selectHasActiveRun} from '../../core/recording/recording.slice';
 import {useAppSelector} from '../../hooks/useCore';
 import {DeleteAccountDialog} from './DeleteAccountDialog';
@@ -12,13 +12,13 @@ import {SignOutDialog} from './SignOutDialog';
 export function AccountActions() {
   const {t} = useTranslation();
   const status = useAppSelector(selectAccountStatus);
+  const isDeleting = useAppSelector(selectIsDeleting);
   const hasActiveRun = useAppSelector(selectHasActiveRun);
   const [openDialog, setOpenDialog] = useState<'signOut' | 'deletion' | null>(null);
   if (status === 'guest') {
     return null;
   }
   const closeDialog = () => setOpenDialog(null);
-  const isDeleting = status === 'deleting' || status === 'deleted';
   const needsSignIn = status === 'revoked' || status === 'signingOut';
   const runReason = hasActiveRun ? t('account.finishRunFirst') : undefined;
   const deletionReason = needsSignIn ? t('account.deletion.signInFirst') : runReason;

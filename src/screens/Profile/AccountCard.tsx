@@ -7,6 +7,7 @@ import {Card} from '../../components/Card';
 import {Pill} from '../../components/Chip';
 import {Icon} from '../../components/Icon';
 import {Text} from '../../components/Text';
+import {selectIsDeleting} from '../../core/account/account.slice';
 import {formatSignInTarget} from '../../domain/account/signInInput';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useAppSelector} from '../../hooks/useCore';
@@ -59,6 +60,7 @@ export function AccountCard() {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const {status, target} = useAppSelector(state => state.account);
+  const isDeleting = useAppSelector(selectIsDeleting);
   const displayName = useAppSelector(state => state.profile.displayName);
   const [isEditingName, setIsEditingName] = useState(false);
   const openSignIn = () => navigation.navigate('SignIn');
@@ -97,7 +99,7 @@ export function AccountCard() {
           <Button label={t('account.card.signInAgain')} onPress={openSignIn} />
         </>
       )}
-      {(status === 'deleting' || status === 'deleted') && (
+      {isDeleting && (
         <Banner
           tone="warning"
           title={t('account.card.deletingTitle')}
@@ -112,12 +114,13 @@ export function AccountCard() {
 }
 
 const styles = StyleSheet.create({
-  card: {marginTop: AVATAR_SIZE / 2, paddingTop: 0, gap: spacing.sm},
+  card: {marginTop: AVATAR_SIZE / 2, paddingTop: 0},
   avatarRim: {
     alignSelf: 'center',
     width: AVATAR_SIZE,
     height: AVATAR_SIZE,
     marginTop: -AVATAR_SIZE / 2,
+    marginBottom: -spacing.sm,
     padding: scaleSize(6),
     borderRadius: radii.pill,
     backgroundColor: colors.surface,
@@ -137,5 +140,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     columnGap: spacing.lg,
+    marginVertical: -spacing.xs,
   },
 });

@@ -1,11 +1,11 @@
 import {useFormik} from 'formik';
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {object, string} from 'yup';
 import {Banner} from '../../components/Banner';
 import {Dialog} from '../../components/Dialog';
 import {TextField} from '../../components/TextField';
 import {showToast} from '../../components/Toast';
+import {selectIsDeleting} from '../../core/account/account.slice';
 import {deleteAccount} from '../../core/account/signOut.thunks';
 import {useAppDispatch, useAppSelector} from '../../hooks/useCore';
 import {normalizeTypedText} from '../../utils/parseNumber';
@@ -14,7 +14,8 @@ export function DeleteAccountDialog({onClose}: {onClose(): void}) {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const isOnline = useAppSelector(state => state.app.isOnline);
-  const [hasFailed, setHasFailed] = useState(false);
+  // A deletion that has started was already confirmed.
+  const isConfirmed = useAppSelector(selectIsDeleting);
   const word = t('account.deletion.confirmationWord');
   const form = useFormik({
     initialValues: {confirmation: ''},
@@ -22,19 +23,17 @@ export function DeleteAccountDialog({onClose}: {onClose(): void}) {
       confirmation: string().test(
         'word',
         t('account.deletion.mismatch', {word}),
-        text => normalizeTypedText(text ?? '').toUpperCase() === word,
+        text => isConfirmed || normalizeTypedText(text ?? '').toUpperCase() === word,
       ),
     }),
     async onSubmit() {
-      setHasFailed(false);
       if ((await dispatch(deleteAccount())) === 'done') {
         onClose();
         showToast(t('account.deletion.done'));
-      } else {
-        setHasFailed(true);
       }
     },
   });
+  const hasFailed = isConfirmed && !form.isSubmitting;
 
   return (
     <Dialog
@@ -59,8 +58,10 @@ export function DeleteAccountDialog({onClose}: {onClose(): void}) {
       ]}
       onClose={onClose}>
       {hasFailed && <Banner tone="error" message={t('account.deletion.failed')} />}
-      {!hasFailed && !isOnline && <Banner tone="warning" message={t('account.deletion.offline')} />}
-      {!hasFailed && isOnline && (
+      {!isConfirmed && !isOnline && (
+        <Banner tone="warning" message={t('account.deletion.offline')} />
+      )}
+      {!isConfirmed && isOnline && (
         <TextField
           label={t('account.deletion.label', {word})}
           error={form.touched.confirmation && form.errors.confirmation}

@@ -1,7 +1,7 @@
 import {useFormik} from 'formik';
 import {useEffect, useReducer, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Keyboard, View} from 'react-native';
+import {Keyboard, StyleSheet, View} from 'react-native';
 import {object, string} from 'yup';
 import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
@@ -11,6 +11,7 @@ import {showToast} from '../../components/Toast';
 import {signInWithCode} from '../../core/account/signIn.thunks';
 import {CODE_LENGTH, formatSignInTarget} from '../../domain/account/signInInput';
 import {useAppDispatch, useCore} from '../../hooks/useCore';
+import {sizes} from '../../theme';
 import {formatDuration} from '../../utils/formatFigures';
 import {CodeField} from './CodeField';
 import {SignInHeading} from './SignInHeading';
@@ -111,17 +112,21 @@ export function CodeForm({request, onResent, onChangeTarget, onSignedIn}: CodeFo
           onPress={submitForm}
         />
         <View>
-          <Button
-            variant="text"
-            label={
-              remainingS > 0
-                ? t('account.code.resendIn', {time: formatDuration(remainingS)})
-                : t('account.code.resend')
-            }
-            isDisabled={remainingS > 0 || form.isSubmitting}
-            isLoading={isResending}
-            onPress={resendCode}
-          />
+          {remainingS > 0 ? (
+            <View style={styles.countdown}>
+              <Text variant="label" color="textSecondary" align="center">
+                {t('account.code.resendIn', {time: formatDuration(remainingS)})}
+              </Text>
+            </View>
+          ) : (
+            <Button
+              variant="text"
+              label={t('account.code.resend')}
+              isDisabled={form.isSubmitting}
+              isLoading={isResending}
+              onPress={resendCode}
+            />
+          )}
           <Button
             variant="text"
             label={t(`account.code.changeTarget.${target.channel}`)}
@@ -133,3 +138,7 @@ export function CodeForm({request, onResent, onChangeTarget, onSignedIn}: CodeFo
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  countdown: {justifyContent: 'center', minHeight: sizes.touchTarget},
+});

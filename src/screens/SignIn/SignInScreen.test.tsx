@@ -120,7 +120,7 @@ test('an expired code says so', async () => {
 test('a new code can be requested when the countdown ends', async () => {
   const {clock, accountApi} = (await openCodeStep()).services;
   await actAndFlush(() => clock.advanceTime(29_000));
-  expect(screen.getByRole('button', {name: 'New code in 0:01'})).toBeDisabled();
+  expect(screen.getByText('New code in 0:01')).toBeOnTheScreen();
   await actAndFlush(() => clock.advanceTime(1000));
 
   await pressControl('Send a new code');

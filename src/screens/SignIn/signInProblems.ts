@@ -33,6 +33,7 @@ export function getProblemMessage(outcome: Outcome | null): string | null {
     case 'smsUnavailable':
     case 'disabled':
     case 'recording':
+    case 'operationPending':
       return i18n.t(`account.problems.${outcome.status}`);
     default:
       return null;

@@ -1,6 +1,6 @@
+import {FirebaseError} from 'firebase/app';
 import {
   doc,
-  FirestoreError,
   getDoc,
   serverTimestamp,
   setDoc,
@@ -21,7 +21,7 @@ export function createFeedbackApi(firestore: Firestore): FeedbackApi {
         });
       } catch (error) {
         // The rules refuse a second write, which happens when the reply to the first was lost.
-        const isRefused = error instanceof FirestoreError && error.code === 'permission-denied';
+        const isRefused = error instanceof FirebaseError && error.code === 'permission-denied';
         if (!isRefused || !(await getDoc(reference)).exists()) {
           throw error;
         }
