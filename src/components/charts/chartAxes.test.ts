@@ -24,6 +24,10 @@ describe('createValueAxis', () => {
     expect(createValueAxis([buildRamp(275, 355)], PACE).ticks).toEqual([360, 330, 300, 270]);
   });
 
+  it('starts a wide pace axis just above the fastest pace', () => {
+    expect(createValueAxis([buildRamp(290, 1150)], PACE)).toMatchObject({top: 240, bottom: 1200});
+  });
+
   it('is not stretched by one outlier', () => {
     const axis = createValueAxis([[...buildRamp(162, 178), 20]], {minSpan: 10});
 

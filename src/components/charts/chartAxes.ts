@@ -23,7 +23,7 @@ export interface TimeAxis {
 
 const MAX_VALUE_STEP_COUNT = 5;
 const MAX_TIME_STEP_COUNT = 5;
-const PACE_STEPS_S = [5, 10, 15, 30, 60, 120, 180, 300, 600, 900, 1800, 3600];
+const PACE_STEPS_S = [5, 10, 15, 30, 60, 120, 180, 240, 300, 600, 900, 1800];
 const TIME_STEPS_S = [
   ...[5, 10, 15, 30],
   ...[1, 2, 5, 10, 15, 20, 30].map(minutes => minutes * 60),
@@ -73,13 +73,18 @@ export function createValueAxis(seriesList: Series[], options: ValueAxisOptions)
   const values = seriesList.flat().filter(value => value !== null);
   values.sort((first, second) => first - second);
   const {min, max} = getInlierRange(values, options);
-  const getFirstIndex = (step: number) => Math.floor(roundOffError(min / step));
-  const getStepCount = (step: number) => Math.ceil(roundOffError(max / step)) - getFirstIndex(step);
+  function getFirstTick(step: number) {
+    // A pace axis starts on any whole minute: multiples of a long step could start at 0:00.
+    const alignment = options.isPace ? Math.min(step, 60) : step;
+    return Math.floor(roundOffError(min / alignment)) * alignment;
+  }
+  const getStepCount = (step: number) =>
+    Math.ceil(roundOffError((max - getFirstTick(step)) / step));
   const steps = options.isPace ? PACE_STEPS_S : listDecimalSteps(max - min);
   const step = steps.find(value => getStepCount(value) <= MAX_VALUE_STEP_COUNT) ?? max - min;
 
   const ticks = Array.from({length: getStepCount(step) + 1}, (_, index) =>
-    roundOffError((getFirstIndex(step) + index) * step),
+    roundOffError(getFirstTick(step) + index * step),
   );
   if (options.isPace) {
     ticks.reverse();
