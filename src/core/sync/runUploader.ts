@@ -8,7 +8,7 @@ import {createBatch, transferRuns} from './runBatches';
 import {mergeChanges} from './runPull';
 import {CHUNKS_PER_REQUEST, type SyncSession} from './syncSession';
 
-/** Leaves out a chunk that is lost or unreadable: the rest of the run is worth keeping. */
+/** Leaves out a chunk that is lost or not valid base64: the rest of the run is worth keeping. */
 async function readChunks(session: SyncSession, run: Run, startIndex: number, endIndex: number) {
   const chunks: Chunk[] = [];
   for (let index = startIndex; index < endIndex; index++) {
@@ -60,7 +60,10 @@ export function createRunUploader(retries: RetrySchedule) {
     }
     // The run can have been edited or deleted while its chunks were uploading.
     const run = getState().runs.entities[runId];
-    if (!run || run.deleted) {
+    if (!run) {
+      return {rows: [], deletedIds: []};
+    }
+    if (run.deleted) {
       await sendRequest(api => api.deleteRun(userId, runId));
       return {rows: [], deletedIds: [runId]};
     }

@@ -25,10 +25,10 @@ export const sync = {
   failedRuns_other:
     '{{count}} runs couldn’t be synced. Nothing is lost. Check your connection and try again.',
   failedDetail: 'Instep couldn’t reach your account. Check your connection and try again.',
-  downloadingRuns_one: 'Downloading 1 run',
-  downloadingRuns_other: 'Downloading {{count}} runs',
-  undownloadedRuns_one: '1 run left to download',
-  undownloadedRuns_other: '{{count}} runs left to download',
+  downloadingRuns_one: 'Getting 1 run',
+  downloadingRuns_other: 'Getting {{count}} runs',
+  undownloadedRuns_one: '1 to download',
+  undownloadedRuns_other: '{{count}} to download',
   guestData: {
     runs_one: '1 guest run',
     runs_other: '{{count}} guest runs',
@@ -43,7 +43,8 @@ export const sync = {
   },
   signInPrompt: {
     title: 'Sign in to sync',
-    message: 'Back up your runs and see them on all your phones. Your runs so far can come along.',
+    message:
+      'Back up your runs and see them on all your phones. You can upload the runs you already have.',
     signIn: 'Sign in',
   },
 } as const;

@@ -1,4 +1,3 @@
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Banner} from '../../components/Banner';
@@ -16,6 +15,7 @@ import {
   type SyncStatus,
 } from '../../core/sync/sync.selectors';
 import {useAppSelector, useCore} from '../../hooks/useCore';
+import {useManualSync} from '../../hooks/useManualSync';
 import type {Tone} from '../../theme';
 import {formatDate} from '../../utils/formatDate';
 import {GuestUploadRow} from './GuestUploadRow';
@@ -45,11 +45,24 @@ function useLastSyncText() {
     : t('sync.lastSynced', {time: formatDate(lastSyncedAt, utcOffsetMin, 'dayTime')});
 }
 
-/** Says what is still to be synced, if anything. */
+/** Counts what is still to be transferred, where no notice does. */
+function useProgressText(status: SyncStatus) {
+  const {t} = useTranslation();
+  const {unsyncedCount, undownloadedCount} = useAppSelector(selectRunSyncCounts);
+  const isDownloading = useAppSelector(state => state.sync.isDownloading);
+  if (status === 'failed' || status === 'offline') {
+    return undefined;
+  }
+  if (unsyncedCount > 0) {
+    return t('sync.waitingRuns', {count: unsyncedCount});
+  }
+  const key = isDownloading ? 'sync.downloadingRuns' : 'sync.undownloadedRuns';
+  return undownloadedCount > 0 ? t(key, {count: undownloadedCount}) : undefined;
+}
+
 function SyncNotice({status}: {status: SyncStatus}) {
   const {t} = useTranslation();
-  const {unsyncedCount, failedCount, undownloadedCount} = useAppSelector(selectRunSyncCounts);
-  const isDownloading = useAppSelector(state => state.sync.isDownloading);
+  const {unsyncedCount, failedCount} = useAppSelector(selectRunSyncCounts);
   if (status === 'failed') {
     const message =
       failedCount > 0 ? t('sync.failedRuns', {count: failedCount}) : t('sync.failedDetail');
@@ -60,28 +73,20 @@ function SyncNotice({status}: {status: SyncStatus}) {
       unsyncedCount > 0 ? t('sync.offlineRuns', {count: unsyncedCount}) : t('sync.offlineDetail');
     return <Banner tone="neutral" message={message} />;
   }
-  if (unsyncedCount > 0) {
-    const message = t('sync.waitingRuns', {count: unsyncedCount});
-    return <Banner icon="cloud-upload-outline" message={message} />;
-  }
-  if (undownloadedCount > 0) {
-    const key = isDownloading ? 'sync.downloadingRuns' : 'sync.undownloadedRuns';
-    return <Banner icon="cloud-download-outline" message={t(key, {count: undownloadedCount})} />;
-  }
   return null;
 }
 
 export function SyncCard() {
   const {t} = useTranslation();
-  const {syncEngine} = useCore();
+  const {requestSync, signInPrompt} = useManualSync();
   const status = useAppSelector(selectSyncStatus);
   const lastSyncText = useLastSyncText();
-  const [isPromptVisible, setIsPromptVisible] = useState(false);
+  const progressText = useProgressText(status);
   const needsSignIn = status === 'guest' || status === 'signedOut';
   const hasFailed = status === 'failed';
 
   return (
-    <Card title={t('sync.title')}>
+    <Card title={t('sync.title')} accessory={progressText}>
       <View aria-live="polite">
         <ListRow
           leading={<IconBadge {...STATUS_BADGES[status]} />}
@@ -97,10 +102,10 @@ export function SyncCard() {
         size="small"
         isLoading={status === 'syncing'}
         isDisabled={status === 'offline'}
-        onPress={needsSignIn ? () => setIsPromptVisible(true) : () => void syncEngine.syncNow()}
+        onPress={() => void requestSync()}
       />
       {!needsSignIn && <GuestUploadRow />}
-      <SyncSignInDialog isVisible={isPromptVisible} onClose={() => setIsPromptVisible(false)} />
+      <SyncSignInDialog {...signInPrompt} />
     </Card>
   );
 }
