@@ -17,9 +17,12 @@ export interface WorkoutBlock {
   recovery: WorkoutStep | null;
 }
 
-export interface Workout {
+export interface Workout extends WorkoutPlan {
   id: string;
   name: string;
+}
+
+export interface WorkoutPlan {
   warmUp: WorkoutStep | null;
   blocks: WorkoutBlock[];
   coolDown: WorkoutStep | null;
@@ -46,7 +49,7 @@ export const MAX_WORKOUT_NAME_LENGTH = 40;
 export const MAX_BLOCK_COUNT = 8;
 export const MAX_REPETITION_COUNT = 50;
 
-export function listPlannedSteps({warmUp, blocks, coolDown}: Workout): PlannedStep[] {
+export function listPlannedSteps({warmUp, blocks, coolDown}: WorkoutPlan): PlannedStep[] {
   const steps: PlannedStep[] = [];
   if (warmUp) {
     steps.push({...warmUp, kind: 'warmUp', repetition: null});

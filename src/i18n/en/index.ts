@@ -12,6 +12,7 @@ import {metrics} from './metrics';
 import {profile} from './profile';
 import {recording} from './recording';
 import {runDetail} from './runDetail';
+import {runSettings} from './runSettings';
 import {share} from './share';
 import {sync} from './sync';
 import {trends} from './trends';
@@ -33,6 +34,7 @@ export const en = {
   profile,
   recording,
   runDetail,
+  runSettings,
   share,
   sync,
   trends,
