@@ -1,6 +1,7 @@
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {LineChart} from 'react-native-chart-kit/v2';
+import {LineChart, type LineChartDotRenderProps} from 'react-native-chart-kit/v2';
+import {Circle} from 'react-native-svg';
 import type {Series} from '../../domain/summary/summary';
 import {colors} from '../../theme';
 import {getAxisFraction, type ValueAxis} from './chartAxes';
@@ -40,6 +41,14 @@ export const ChartLines = memo(function ChartLines({lines, axis, width, height}:
   });
   const {top, right, bottom, left} = CHART_KIT_PADDING;
 
+  /** A value between two gaps has no line to show it. */
+  function renderIsolatedDot({seriesKey, dataIndex, x, y, color}: LineChartDotRenderProps) {
+    const hasValue = (index: number) => typeof data[index]?.[seriesKey] === 'number';
+    return hasValue(dataIndex - 1) || hasValue(dataIndex + 1) ? null : (
+      <Circle cx={x} cy={y} r={1.5} fill={color} />
+    );
+  }
+
   return (
     <View aria-hidden style={styles.chart}>
       <LineChart
@@ -61,7 +70,7 @@ export const ChartLines = memo(function ChartLines({lines, axis, width, height}:
         }))}
         area={lines.length === 1}
         areaFill={AREA_FILL}
-        showDots={false}
+        renderDot={renderIsolatedDot}
         legend={false}
         labelStrategy="hide"
         formatYLabel={() => ''}

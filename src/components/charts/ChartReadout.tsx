@@ -1,4 +1,4 @@
-import {useEffect, useMemo, useState} from 'react';
+import {useEffect, useMemo, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {PanResponder, StyleSheet, View, type GestureResponderEvent} from 'react-native';
 import {colors, MAX_FONT_SCALE, radii, spacing} from '../../theme';
@@ -30,12 +30,16 @@ export function ChartReadout(props: ChartReadoutProps) {
   const {t} = useTranslation();
   const [touch, setTouch] = useState<{x: number; isDragging: boolean} | null>(null);
 
+  // On Android `locationX` follows the view under the finger, so it is valid only at touch start.
+  const plotPageX = useRef(0);
+
   const dragResponder = useMemo(() => {
     const endDrag = () => setTouch(current => current && {...current, isDragging: false});
     return PanResponder.create({
       onMoveShouldSetPanResponder: (_event, {dx, dy}) =>
         Math.abs(dx) > Math.max(MIN_DRAG_DISTANCE, Math.abs(dy)),
-      onPanResponderMove: ({nativeEvent}) => setTouch({x: nativeEvent.locationX, isDragging: true}),
+      onPanResponderMove: ({nativeEvent}) =>
+        setTouch({x: nativeEvent.pageX - plotPageX.current, isDragging: true}),
       onPanResponderTerminationRequest: () => false,
       onPanResponderRelease: endDrag,
       onPanResponderTerminate: endDrag,
@@ -50,8 +54,12 @@ export function ChartReadout(props: ChartReadoutProps) {
     return () => clearTimeout(timer);
   }, [touch]);
 
+  function handleTouchStart({nativeEvent}: GestureResponderEvent) {
+    plotPageX.current = nativeEvent.pageX - nativeEvent.locationX;
+  }
+
   function handleTap({nativeEvent}: GestureResponderEvent) {
-    setTouch({x: nativeEvent.locationX, isDragging: false});
+    setTouch({x: nativeEvent.pageX - plotPageX.current, isDragging: false});
   }
 
   function renderSelection(touchX: number) {
@@ -99,6 +107,7 @@ export function ChartReadout(props: ChartReadoutProps) {
       <View
         testID="chart-touch-area"
         onStartShouldSetResponder={() => true}
+        onResponderGrant={handleTouchStart}
         onResponderRelease={handleTap}
         style={styles.touchArea}
       />

@@ -1,5 +1,6 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {LineChart} from 'react-native-chart-kit/v2';
+import {Circle} from 'react-native-svg';
 import {createTestCore} from '../../../dev/testing/createTestCore';
 import {renderComponent} from '../../../dev/testing/renderApp';
 import {CHART_KIT_PADDING} from './ChartLines';
@@ -27,7 +28,9 @@ async function renderChart(props = {}) {
 }
 
 function tapChart(locationX) {
-  fireEvent(screen.getByTestId('chart-touch-area'), 'responderRelease', {nativeEvent: {locationX}});
+  const event = {nativeEvent: {locationX, pageX: locationX + 70}};
+  fireEvent(screen.getByTestId('chart-touch-area'), 'responderGrant', event);
+  fireEvent(screen.getByTestId('chart-touch-area'), 'responderRelease', event);
 }
 
 function getLinePath() {
@@ -67,6 +70,12 @@ it('breaks the line at a gap', async () => {
   await renderChart();
 
   expect(getLinePath().match(/[ML]/g)).toEqual(['M', 'L', 'M', 'L']);
+});
+
+it('draws a dot for a value between two gaps', async () => {
+  await renderChart({lines: [{values: [160, 165, null, 170, null], color: LINE_COLOR}]});
+
+  expect(screen.UNSAFE_getAllByType(Circle)).toHaveLength(1);
 });
 
 it('draws the line from corner to corner of the plot that the labels assume', async () => {

@@ -53,7 +53,7 @@ it.each([
 ])('lists a run with its figures and the sync state %s', async (syncState, label) => {
   await openHistory([buildRun({startedAt: JANUARY_9, syncState})]);
 
-  const name = `Morning run, Sat 9, Treadmill, 2.40 km, 10:00, 4:10 /km, ${label}`;
+  const name = `Morning run, 2.40 km, Sat 9, 10:00, 4:10 /km, Treadmill, ${label}`;
   expect(screen.getByRole('button', {name})).toBeOnTheScreen();
 });
 

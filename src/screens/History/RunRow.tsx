@@ -32,13 +32,14 @@ export const RunRow = memo(function RunRow({run, isLast}: {run: Run; isLast: boo
   const day = formatRunDate(run, 'weekday');
   const duration = formatDuration(run.durationS);
   const pace = formatPaceWithUnit(run.avgPaceSPerKm, units);
+  // Starts with the visible text in its visible order, which voice control matches against.
   const spokenParts = [
     run.title,
-    day,
-    t(`common.modes.${run.mode}`),
     formatDistanceWithUnit(run.distanceM, units),
+    day,
     duration,
     pace,
+    t(`common.modes.${run.mode}`),
     t(`sync.states.${run.syncState}`),
   ];
 
