@@ -22,10 +22,11 @@ function EasyStepRow({kind, step}: {kind: 'warmUp' | 'coolDown'; step: WorkoutSt
 function BlockRow({block: {repetitionCount, work, recovery}}: {block: WorkoutBlock}) {
   const {t} = useTranslation();
   const units = useUnits();
+  const step = formatStep(work, units);
   return (
     <ListRow
       icon={STEP_STYLES.work.icon}
-      title={t('workouts.repeated', {count: repetitionCount, step: formatStep(work, units)})}
+      title={repetitionCount > 1 ? t('workouts.repeated', {count: repetitionCount, step}) : step}
       subtitle={recovery ? t('workouts.recovery', {step: formatStep(recovery, units)}) : undefined}
     />
   );
