@@ -74,4 +74,24 @@ test('a workout', async ({app, page, capture}) => {
   await page.getByRole('button', {name: 'Next step'}).click();
   await app.fastForward(40);
   await capture('live-workout-step');
+  await app.fastForward(1200);
+  await page.getByRole('tab', {name: 'Route'}).click();
+  await capture('live-workout-complete', KM_ONLY);
+});
+
+test('long figures and a failed save', async ({app, page, capture}) => {
+  await app.updateRunner({speedMps: 1.3});
+  await app.setPermission('location', 'blocked');
+  await page.getByRole('button', {name: 'Start run'}).click();
+  await page.getByRole('button', {name: 'Start with pod only'}).click();
+  await app.fastForward(5);
+  await app.relaunch(11 * 3600);
+  await page.getByRole('button', {name: 'I kept running'}).click();
+  await app.fastForward(10);
+  await capture('live-long-figures');
+  await page.evaluate(() => {
+    window.instep.services.storage.faults.areWritesFailing = true;
+  });
+  await app.holdStopButton();
+  await capture('live-save-failed', KM_ONLY);
 });

@@ -7,6 +7,8 @@ import {Text} from './Text';
 
 export interface TextFieldProps extends TextInputProps {
   label: string;
+  /** For a field whose surroundings name it. Screen readers still get `label`. */
+  isLabelHidden?: boolean;
   /** Takes formik's `touched.name && errors.name` as it is. */
   error?: string | false | null;
   /** Shown under the field while there is no error. */
@@ -20,6 +22,7 @@ export interface TextFieldProps extends TextInputProps {
 
 export function TextField({
   label,
+  isLabelHidden = false,
   error,
   hint,
   unit,
@@ -35,9 +38,11 @@ export function TextField({
   const message = error || hint;
   return (
     <View style={styles.field}>
-      <Text aria-hidden variant="label">
-        {label}
-      </Text>
+      {!isLabelHidden && (
+        <Text aria-hidden variant="label">
+          {label}
+        </Text>
+      )}
       <View
         style={[
           styles.box,

@@ -39,6 +39,7 @@ export const liveRun = {
     kinds: {warmUp: 'Warm-up', work: 'Run', recovery: 'Recover', coolDown: 'Cool-down'},
     repetition: '{{kind}} {{number}} of {{total}}',
     remaining: 'Remaining',
+    elapsed: 'Step time',
     untilLap: 'Until you tap Next step',
     next: 'Next: {{step}}',
     last: 'Last step',

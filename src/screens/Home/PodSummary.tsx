@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
-import {Icon} from '../../components/Icon';
+import {Icon, type IconName} from '../../components/Icon';
 import {ListRow} from '../../components/ListRow';
 import {SideBadge} from '../../components/SideBadge';
 import {Text} from '../../components/Text';
@@ -16,6 +16,13 @@ import {colors, radii, spacing} from '../../theme';
 /** Two pills share a row, and each has room for one word. */
 const MAX_PILL_FONT_SCALE = 1.1;
 const NARROW_WIDTH = 360;
+
+function getBatteryIcon(batteryPct: number): IconName {
+  if (isBatteryLow(batteryPct)) {
+    return 'battery-alert-variant-outline';
+  }
+  return batteryPct > 60 ? 'battery-80' : 'battery-40';
+}
 
 function PodPill({pod: {id, side, batteryPct}, onPress}: {pod: Pod; onPress(): void}) {
   const {t} = useTranslation();
@@ -46,7 +53,7 @@ function PodPill({pod: {id, side, batteryPct}, onPress}: {pod: Pod; onPress(): v
             aria-label={t('home.pods.batteryLabel', {batteryPct})}
             style={styles.battery}>
             <Icon
-              name={isLow ? 'battery-alert-variant-outline' : 'battery-80'}
+              name={getBatteryIcon(batteryPct)}
               size={14}
               color={isLow ? 'error' : batteryColor}
             />

@@ -1,4 +1,5 @@
 import {screen} from '@testing-library/react-native';
+import {BackHandler} from 'react-native';
 import {actAndFlush, pressControl} from '../../../dev/testing/renderApp';
 import {renderLiveRun} from '../../../dev/testing/renderLiveRun';
 import {editProfile} from '../../core/profile/profile.thunks';
@@ -105,6 +106,17 @@ describe('controls', () => {
     await runFor(6);
 
     expect(getBanner()).toBeNull();
+  });
+
+  test('Android’s back button does not leave the run', async () => {
+    const addListener = jest.spyOn(BackHandler, 'addEventListener');
+    await renderLiveRun();
+    const [, handleBackPress] = addListener.mock.lastCall;
+
+    await actAndFlush(handleBackPress);
+
+    expect(screen.getByText('To leave, finish your run first.')).toBeOnTheScreen();
+    expect(screen.getByRole('button', {name: 'Pause'})).toBeOnTheScreen();
   });
 
   test('the screen stays awake until the run ends', async () => {

@@ -4,7 +4,6 @@ import {StyleSheet, View} from 'react-native';
 import {Icon} from '../../components/Icon';
 import {MetricText} from '../../components/MetricText';
 import {Text} from '../../components/Text';
-import type {StepProgress} from '../../domain/recording/liveFigures';
 import {METERS_PER_UNIT, type Units} from '../../domain/units';
 import {getStepDistance} from '../../domain/workouts/stepDistance';
 import type {PlannedStep} from '../../domain/workouts/workout';
@@ -23,10 +22,7 @@ function formatStepName({kind, repetition}: PlannedStep, t: TFunction) {
     : name;
 }
 
-function formatRemaining({step, remaining}: StepProgress, units: Units, t: TFunction) {
-  if (remaining === null) {
-    return {};
-  }
+function formatRemaining(step: PlannedStep, remaining: number, units: Units, t: TFunction) {
   if (step.end.type !== 'distance') {
     return {value: formatDuration(Math.ceil(remaining))};
   }
@@ -51,12 +47,15 @@ export function StepPanel() {
   const {t} = useTranslation();
   const units = useUnits();
   const step = useLiveValue(
-    ({figures: {stepProgress: progress}}) =>
+    ({figures: {stepProgress: progress, currentLap}}) =>
       progress && {
         name: formatStepName(progress.step, t),
         nextKind: progress.nextStep?.kind,
         completedPct: Math.round((progress.completedFraction ?? 0) * 100),
-        ...formatRemaining(progress, units, t),
+        isOpenEnded: progress.remaining === null,
+        ...(progress.remaining === null
+          ? {value: formatDuration(Math.floor(currentLap.durationS)), unit: undefined}
+          : formatRemaining(progress.step, progress.remaining, units, t)),
       },
   );
 
@@ -69,35 +68,30 @@ export function StepPanel() {
       </View>
     );
   }
+  const nextStepText = step.nextKind
+    ? t('liveRun.step.next', {step: t(`liveRun.step.kinds.${step.nextKind}`)})
+    : t('liveRun.step.last');
   return (
     <View style={styles.panel}>
       <PanelText isTitle text={step.name} />
-      {step.value === undefined ? (
-        <PanelText text={t('liveRun.step.untilLap')} />
-      ) : (
-        <View>
-          <MetricText
-            isLive
-            label={t('liveRun.step.remaining')}
-            value={step.value}
-            unit={step.unit}
-            variant="tile"
-            fontSize={scaleSize(38)}
-            color="onDark"
-            unitColor="onDarkSecondary"
-          />
+      <View>
+        <MetricText
+          isLive
+          label={t(step.isOpenEnded ? 'liveRun.step.elapsed' : 'liveRun.step.remaining')}
+          value={step.value}
+          unit={step.unit}
+          variant="tile"
+          fontSize={scaleSize(38)}
+          color="onDark"
+          unitColor="onDarkSecondary"
+        />
+        {!step.isOpenEnded && (
           <View style={styles.track}>
             <View style={[styles.progress, {width: `${step.completedPct}%`}]} />
           </View>
-        </View>
-      )}
-      <PanelText
-        text={
-          step.nextKind
-            ? t('liveRun.step.next', {step: t(`liveRun.step.kinds.${step.nextKind}`)})
-            : t('liveRun.step.last')
-        }
-      />
+        )}
+      </View>
+      <PanelText text={step.isOpenEnded ? t('liveRun.step.untilLap') : nextStepText} />
     </View>
   );
 }
