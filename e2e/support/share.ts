@@ -11,6 +11,7 @@ export async function openSharePreview(app: AppDriver, title: string) {
 export async function openExportSheet(app: AppDriver, title: string) {
   await openRunFromHistory(app, title);
   await chooseRunAction(app, 'Export file');
+  await expect(app.page.getByRole('heading', {name: 'Export run'})).toBeVisible();
 }
 
 export function countSentFiles({page}: AppDriver) {

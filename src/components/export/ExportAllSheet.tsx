@@ -4,6 +4,7 @@ import {exportAllRuns, type RunArchive} from '../../core/export/export.thunks';
 import type {ArchiveFormat} from '../../domain/export/runEncoder';
 import {useCancellableTask} from '../../hooks/useCancellableTask';
 import {useCore} from '../../hooks/useCore';
+import {useKeepAwake} from '../../hooks/useKeepAwake';
 import {Banner} from '../Banner';
 import {Button} from '../Button';
 import {Divider} from '../Divider';
@@ -17,6 +18,22 @@ interface ExportAllSheetProps {
   runCount: number;
   isVisible: boolean;
   onClose(): void;
+}
+
+function ArchiveProgress(props: {runCount: number; percent: number; onCancel(): void}) {
+  const {t} = useTranslation();
+  // A large archive takes minutes, and iOS suspends the app when the screen locks.
+  useKeepAwake();
+  return (
+    <>
+      <Text color="textSecondary">{t('dataExport.archive.keepOpen')}</Text>
+      <TaskProgress
+        label={t('dataExport.archive.preparing', {count: props.runCount})}
+        percent={props.percent}
+        onCancel={props.onCancel}
+      />
+    </>
+  );
 }
 
 export function ExportAllSheet({runCount, isVisible, onClose}: ExportAllSheetProps) {
@@ -55,16 +72,7 @@ export function ExportAllSheet({runCount, isVisible, onClose}: ExportAllSheetPro
 
   function renderContent() {
     if (state.status === 'running') {
-      return (
-        <>
-          <Text color="textSecondary">{t('dataExport.archive.keepOpen')}</Text>
-          <TaskProgress
-            label={t('dataExport.archive.preparing', {count: runCount})}
-            percent={state.percent}
-            onCancel={cancelTask}
-          />
-        </>
-      );
+      return <ArchiveProgress runCount={runCount} percent={state.percent} onCancel={cancelTask} />;
     }
     if (incomplete) {
       const {archive, format} = incomplete;

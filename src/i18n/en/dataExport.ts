@@ -1,9 +1,9 @@
 export const dataExport = {
   title: 'Export run',
   formats: {
-    fit: {title: 'FIT', subtitle: 'For Garmin Connect, Strava and other training apps'},
-    gpx: {title: 'GPX', subtitle: 'The route, for maps and route planners'},
-    csv: {title: 'CSV', subtitle: 'Every second of each foot, for spreadsheets'},
+    fit: {title: 'FIT', subtitle: 'For Garmin, Strava and training apps'},
+    gpx: {title: 'GPX', subtitle: 'The route, for map apps'},
+    csv: {title: 'CSV', subtitle: 'Every sample, for spreadsheets'},
   },
   noRoute: 'This run has no route',
   preparing: 'Preparing your file…',

@@ -11,7 +11,7 @@ export const share = {
   failed: {
     notSaved: 'The image wasn’t saved',
     notSent: 'The image wasn’t sent',
-    message: 'Check that your phone has free space, then try again.',
+    message: 'Free up some space and try again.',
   },
   tooLarge: {
     title: 'Over the {{limitMb}} MB limit',

@@ -2,7 +2,6 @@ import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useWindowDimensions} from 'react-native';
 import {Card} from '../../components/Card';
-import {EmptyState} from '../../components/EmptyState';
 import type {RunCardProps} from '../../components/run/runCard';
 import {Screen} from '../../components/Screen';
 import {SwitchRow} from '../../components/SwitchRow';
@@ -11,6 +10,7 @@ import {useAppSelector} from '../../hooks/useCore';
 import {useRunSummary} from '../../hooks/useRunSummary';
 import {useUnits} from '../../hooks/useUnits';
 import type {RootScreenProps} from '../../navigation/routes';
+import {MissingRun} from '../RunDetail/MissingRun';
 import {SummaryPlaceholder} from '../RunDetail/SummaryPlaceholder';
 import {listImageSegments} from './image/listImageSegments';
 import {ShareImageView} from './image/ShareImageView';
@@ -62,13 +62,7 @@ export function SharePreviewScreen({navigation, route}: RootScreenProps<'SharePr
   if (!run) {
     return (
       <Screen title={t('share.title')} onBack={goBack}>
-        <EmptyState
-          icon="delete-outline"
-          tone="neutral"
-          title={t('runDetail.missing.title')}
-          message={t('runDetail.missing.message')}
-          action={{label: t('runDetail.missing.action'), onPress: goBack}}
-        />
+        <MissingRun onBack={goBack} />
       </Screen>
     );
   }

@@ -7,7 +7,7 @@ import {RouteLine} from '../../../components/route/RouteLine';
 import type {RunCardProps} from '../../../components/run/runCard';
 import {Text} from '../../../components/Text';
 import type {RouteSummary} from '../../../domain/summary/summary';
-import {useLayoutWidth} from '../../../hooks/useLayoutWidth';
+import {useLayoutSize} from '../../../hooks/useLayoutSize';
 import {useUnits} from '../../../hooks/useUnits';
 import {colors, radii, scaleSize, spacing, type TextVariant} from '../../../theme';
 import {formatRunDate} from '../../../utils/formatDate';
@@ -50,7 +50,7 @@ function Figure(props: FigureProps) {
 
 function RouteOutline({route: {segments}}: {route: RouteSummary}) {
   const {t} = useTranslation();
-  const {width, onLayout} = useLayoutWidth();
+  const [{width}, onLayout] = useLayoutSize();
   const line = {segments, width, height: ROUTE_HEIGHT, padding: spacing.md};
   return (
     <View
@@ -64,7 +64,9 @@ function RouteOutline({route: {segments}}: {route: RouteSummary}) {
           <View style={styles.routeGlow}>
             <RouteLine {...line} color={colors.accent} strokeWidth={12} />
           </View>
-          <RouteLine {...line} color={colors.onDark} strokeWidth={3.5} showsPosition />
+          <View style={StyleSheet.absoluteFill}>
+            <RouteLine {...line} color={colors.onDark} strokeWidth={3.5} showsPosition />
+          </View>
         </>
       )}
     </View>
@@ -151,7 +153,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
   },
   route: {height: ROUTE_HEIGHT},
-  routeGlow: {position: 'absolute', opacity: 0.4},
+  routeGlow: {opacity: 0.5},
   distance: {flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm, marginTop: spacing.sm},
   distanceValue: {flexShrink: 1},
   figures: {flexDirection: 'row', gap: spacing.md},

@@ -29,9 +29,11 @@ export const ShareImageView = memo(function ShareImageView(props: ShareImageView
 const styles = StyleSheet.create({
   frame: {
     overflow: 'hidden',
+    borderWidth: 3,
+    borderColor: colors.surface,
     borderRadius: radii.card,
     backgroundColor: colors.header,
-    boxShadow: shadows.toast,
+    boxShadow: shadows.card,
   },
   // A capture does not include the frame's background.
   segment: {backgroundColor: colors.header},

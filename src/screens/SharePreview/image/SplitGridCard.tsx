@@ -15,6 +15,7 @@ import {
 
 export const SPLIT_GRID_COLUMN_COUNT = 5;
 const CELL_RADIUS = 10;
+const MAX_SHADE_OPACITY = 0.75;
 
 /** Splits as shaded cells, for a run whose table would make the image several times as long. */
 export function SplitGridCard({run, summary, range}: RunCardProps & {range: RowRange}) {
@@ -24,7 +25,10 @@ export function SplitGridCard({run, summary, range}: RunCardProps & {range: RowR
   // The last split is usually partial, so it is named by the distance at which it ends.
   const getSplitName = (index: number) =>
     index === splits.length - 1 ? formatDistance(run.distanceM, units) : index + 1;
-  const getShade = createPaceBarScale(splits.map(({paceSPerKm}) => paceSPerKm));
+  const getBarFraction = createPaceBarScale(splits.map(({paceSPerKm}) => paceSPerKm));
+  // Squaring spreads the shades of the faster splits, which are the majority.
+  const getShade = (paceSPerKm: number | null) =>
+    MAX_SHADE_OPACITY * getBarFraction(paceSPerKm) ** 2;
   const rangeLabel = t('share.image.splitRange', {
     unit: getDistanceUnit(units),
     first: range.start + 1,
@@ -35,7 +39,7 @@ export function SplitGridCard({run, summary, range}: RunCardProps & {range: RowR
       <View style={styles.grid}>
         {splits.slice(range.start, range.end).map((split, offset) => (
           <View key={offset} accessible style={styles.cell}>
-            <View style={[styles.shade, {opacity: getShade(split.paceSPerKm) ** 2}]} />
+            <View style={[styles.shade, {opacity: getShade(split.paceSPerKm)}]} />
             <Text variant="caption" allowFontScaling={false}>
               {getSplitName(range.start + offset)}
             </Text>
