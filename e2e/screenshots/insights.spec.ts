@@ -1,6 +1,6 @@
 import type {Page} from '@playwright/test';
 import type {CaptureOptions} from '../support/captureScreen';
-import {test} from '../support/fixtures';
+import {expect, test} from '../support/fixtures';
 import {openRunFromHistory} from '../support/runDetail';
 import {openTrends} from '../support/trends';
 
@@ -66,6 +66,7 @@ test('every illustration, on a first short run', async ({app, page, capture}) =>
     await pressButton(page, control);
     await capture(`insights-sheet-${name}`, ONE_PICTURE);
     await pressButton(page, 'Close');
+    await expect(page.getByRole('button', {name: 'Close'})).toBeHidden();
   }
 });
 
