@@ -15,7 +15,7 @@ async function openEditor(workoutId) {
 test('an edit replaces the workout', async () => {
   const {listWorkouts} = await openEditor('workout-1');
   await pressControl(/^Run, 400 m/);
-  await actAndFlush(() => fireEvent.changeText(screen.getByLabelText('Distance'), '1,600'));
+  await actAndFlush(() => fireEvent.changeText(screen.getByDisplayValue('400'), '1,600'));
   await pressControl('Done');
 
   await pressControl('Save workout');
