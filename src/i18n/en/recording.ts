@@ -17,6 +17,7 @@ export const recording = {
     resume: 'Resume',
     lap: 'Lap',
   },
+  channels: {ongoing: 'Run in progress', notices: 'Notices'},
   durationLimit: {title: 'Run saved', body: 'Your run reached the 48-hour limit and was saved.'},
   writeFailure: {
     title: 'Your run is not being saved',
