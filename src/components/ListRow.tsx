@@ -64,7 +64,7 @@ export function ListRow({
   }
   return (
     <Touchable
-      aria-label={[title, value, subtitle].filter(Boolean).join(', ')}
+      aria-label={[title, subtitle, value].filter(Boolean).join(', ')}
       disabled={isDisabled}
       onPress={() => onPress()}
       testID={testID}

@@ -36,7 +36,6 @@ export const liveRun = {
   },
   lapSummary: 'Lap {{number}} · {{time}} · {{distance}} · {{pace}}',
   step: {
-    kinds: {warmUp: 'Warm-up', work: 'Run', recovery: 'Recover', coolDown: 'Cool-down'},
     repetition: '{{kind}} {{number}} of {{total}}',
     remaining: 'Remaining',
     elapsed: 'Step time',
@@ -45,7 +44,6 @@ export const liveRun = {
     last: 'Last step',
     complete: 'Workout complete',
     completeMessage: 'Keep going, or stop',
-    target: '{{fastest}}–{{slowest}} {{unit}}',
     paceStatus: {tooFast: 'Slow down', inRange: 'On pace', tooSlow: 'Speed up'},
   },
   controls: {

@@ -223,7 +223,7 @@ describe('a workout', () => {
 
     await pressControl('Next step');
 
-    expect(screen.getByText('Recover 1 of 2')).toBeOnTheScreen();
+    expect(screen.getByText('Recovery 1 of 2')).toBeOnTheScreen();
     expect(screen.getByLabelText('Remaining, 1:00')).toBeOnTheScreen();
   });
 

@@ -6,7 +6,8 @@ import {Text} from '../../components/Text';
 import {useLayoutSize} from '../../hooks/useLayoutSize';
 import {useUnits} from '../../hooks/useUnits';
 import {colors, MAX_FONT_SCALE, radii, spacing, typography} from '../../theme';
-import {formatPace, getLongPaceUnit, getPaceUnit, NO_VALUE} from '../../utils/formatFigures';
+import {formatPace, getLongPaceUnit, NO_VALUE} from '../../utils/formatFigures';
+import {formatPaceRange} from '../../utils/formatWorkout';
 import {LiveRoute} from './LiveRoute';
 import {StepPanel} from './StepPanel';
 import {useLiveValue} from './useLiveValue';
@@ -48,17 +49,9 @@ function PaceStatus() {
 }
 
 function PaceUnit() {
-  const {t} = useTranslation();
   const units = useUnits();
   const target = useLiveValue(run => run.figures.stepProgress?.step.targetPace);
-  const text = target
-    ? t('liveRun.step.target', {
-        fastest: formatPace(target.fastestSPerKm, units),
-        slowest: formatPace(target.slowestSPerKm, units),
-        unit: getPaceUnit(units),
-      })
-    : getLongPaceUnit(units);
-  return <Caption text={text} />;
+  return <Caption text={target ? formatPaceRange(target, units) : getLongPaceUnit(units)} />;
 }
 
 function PaceValue({fontSize}: {fontSize: number}) {

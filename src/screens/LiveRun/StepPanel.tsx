@@ -16,7 +16,7 @@ import {useLiveValue} from './useLiveValue';
 const MAX_PANEL_FONT_SCALE = 1.1;
 
 function formatStepName({kind, repetition}: PlannedStep, t: TFunction) {
-  const name = t(`liveRun.step.kinds.${kind}`);
+  const name = t(`workouts.kinds.${kind}`);
   return repetition
     ? t('liveRun.step.repetition', {kind: name, number: repetition.number, total: repetition.count})
     : name;
@@ -69,7 +69,7 @@ export function StepPanel() {
     );
   }
   const nextStepText = step.nextKind
-    ? t('liveRun.step.next', {step: t(`liveRun.step.kinds.${step.nextKind}`)})
+    ? t('liveRun.step.next', {step: t(`workouts.kinds.${step.nextKind}`)})
     : t('liveRun.step.last');
   return (
     <View style={styles.panel}>
@@ -101,7 +101,7 @@ const styles = StyleSheet.create({
     flex: 1,
     justifyContent: 'space-evenly',
     paddingVertical: spacing.xs,
-    paddingHorizontal: spacing.lg,
+    paddingHorizontal: spacing.md + spacing.xxs,
     borderRadius: radii.card,
     backgroundColor: colors.darkSurface,
   },
