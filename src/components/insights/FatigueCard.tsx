@@ -36,7 +36,8 @@ function ComparisonRow({metric, earlyValue, lateValue, hasChanged}: FatigueCompa
   const units = useUnits();
   const formatValue = (value: number) =>
     metric === 'contactLeftPct' ? `${formatNumber(value, 1)}%` : formatMetric(metric, value, units);
-  const label = metric === 'contactLeftPct' ? t('metrics.fatigue.leftShare') : getMetricLabel(metric);
+  const label =
+    metric === 'contactLeftPct' ? t('metrics.fatigue.leftShare') : getMetricLabel(metric);
   const [early, late] = [formatValue(earlyValue), formatValue(lateValue)];
   return (
     <View

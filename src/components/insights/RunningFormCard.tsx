@@ -43,7 +43,9 @@ function MetricTile({metric, value, onPress}: MetricTileProps) {
   const zone = findReferenceZone(metric, value);
   return (
     <Touchable
-      aria-label={[label, formatMetric(metric, value, units), zone?.label].filter(Boolean).join(', ')}
+      aria-label={[label, formatMetric(metric, value, units), zone?.label]
+        .filter(Boolean)
+        .join(', ')}
       accessibilityHint={t('metrics.runningForm.hint')}
       onPress={onPress}
       style={styles.tile}>

@@ -40,7 +40,9 @@ export function findPersistentImbalances(figuresNewestFirst: RunFigures[]): Pers
     const leftCount = imbalancedPcts.filter(leftPct => leftPct > 50).length;
     const imbalancedRunCount = Math.max(leftCount, imbalancedPcts.length - leftCount);
     const runCount = leftPcts.length;
-    if (imbalancedRunCount < Math.max(MIN_IMBALANCED_RUN_COUNT, runCount * MIN_IMBALANCED_FRACTION)) {
+    if (
+      imbalancedRunCount < Math.max(MIN_IMBALANCED_RUN_COUNT, runCount * MIN_IMBALANCED_FRACTION)
+    ) {
       return [];
     }
     const side = leftCount === imbalancedRunCount ? 'left' : 'right';

@@ -115,7 +115,9 @@ describe('compareWithUsual', () => {
   });
 
   it('has no usual value from two runs', () => {
-    expect(compareWithUsual([buildBand(300, 244)], earlierFigures.slice(1), 'contactMs')).toBeNull();
+    expect(
+      compareWithUsual([buildBand(300, 244)], earlierFigures.slice(1), 'contactMs'),
+    ).toBeNull();
   });
 });
 

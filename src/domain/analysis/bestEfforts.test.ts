@@ -47,14 +47,18 @@ describe('findBestEfforts', () => {
     const stage = fc.tuple(fc.integer({min: 1, max: 60}), fc.integer({min: 0, max: 8}));
 
     fc.assert(
-      fc.property(fc.array(stage, {maxLength: 6}), fc.array(stage, {maxLength: 6}), (head, tail) => {
-        const timeline = buildStagedTimeline([...head, [300, 3.4], ...tail]);
+      fc.property(
+        fc.array(stage, {maxLength: 6}),
+        fc.array(stage, {maxLength: 6}),
+        (head, tail) => {
+          const timeline = buildStagedTimeline([...head, [300, 3.4], ...tail]);
 
-        const [durationS] = findBestEfforts(timeline);
+          const [durationS] = findBestEfforts(timeline);
 
-        expect(findLongestStretchM(timeline, durationS + 0.15)).toBeGreaterThanOrEqual(1000);
-        expect(findLongestStretchM(timeline, durationS - 0.06)).toBeLessThan(1000);
-      }),
+          expect(findLongestStretchM(timeline, durationS + 0.15)).toBeGreaterThanOrEqual(1000);
+          expect(findLongestStretchM(timeline, durationS - 0.06)).toBeLessThan(1000);
+        },
+      ),
       {numRuns: 20},
     );
   });

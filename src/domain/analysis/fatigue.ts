@@ -170,8 +170,8 @@ export function analyzeFatigue(windows: SteadyWindow[], durationS: number): Fati
     status: 'compared',
     paceSPerKm: 1000 / getMean(pairs.map(({early}) => early.speedMps)),
     matchedDurationS: pairs.length * WINDOW_DURATION_S,
-    comparisons: FATIGUE_METRICS.map(metric => compareMetric(pairs, metric, fitSpeedExponent([earlyWindows, lateWindows], metric))).filter(
-      comparison => comparison !== null,
-    ),
+    comparisons: FATIGUE_METRICS.map(metric =>
+      compareMetric(pairs, metric, fitSpeedExponent([earlyWindows, lateWindows], metric)),
+    ).filter(comparison => comparison !== null),
   };
 }

@@ -30,7 +30,9 @@ export function listRecords(runsNewestFirst: Run[]): EffortRecord[] {
 /** The efforts of `run`, each with the runner's present record for its distance. */
 export function listRunEfforts(run: Run, runsNewestFirst: Run[]) {
   const records = listRecords(runsNewestFirst);
-  const recordsThen = listRecords(runsNewestFirst.filter(other => other.startedAt <= run.startedAt));
+  const recordsThen = listRecords(
+    runsNewestFirst.filter(other => other.startedAt <= run.startedAt),
+  );
 
   function getStatus(index: number): RecordStatus {
     if (records[index]?.run.id === run.id) {

@@ -141,7 +141,7 @@ describe('splits and laps', () => {
     expect(summarizeRun({durationS: 500.001}).splits.km).toHaveLength(2);
   });
 
-  it("gives a lap its own distance and gait", () => {
+  it('gives a lap its own distance and gait', () => {
     const laps = [
       {endS: 100.25, step: null},
       {endS: 600, step: null},
@@ -166,7 +166,8 @@ describe('splits and laps', () => {
         const getDistanceM = timeS =>
           distanceScale *
           speedsMps.reduce(
-            (sum, speedMps, minute) => sum + speedMps * Math.min(60, Math.max(0, timeS - minute * 60)),
+            (sum, speedMps, minute) =>
+              sum + speedMps * Math.min(60, Math.max(0, timeS - minute * 60)),
             0,
           );
 
@@ -174,7 +175,9 @@ describe('splits and laps', () => {
           speedMps: speedsMps[Math.floor(timeS / 60)],
         }));
 
-        splits.km.forEach(({startS}, index) => expect(getDistanceM(startS)).toBeCloseTo(index * 1000));
+        splits.km.forEach(({startS}, index) =>
+          expect(getDistanceM(startS)).toBeCloseTo(index * 1000),
+        );
         expect(sumField(splits.mi, 'durationS')).toBeCloseTo(durationS);
         expect(sumField(splits.mi, 'distanceM')).toBeCloseTo(getDistanceM(durationS));
       }),

@@ -3,7 +3,12 @@ import {colors} from '../../../theme';
 import {Arrow, Ground, GROUND_Y, Label, ROUND_STROKE, Runner, Shoe} from './shapes';
 
 const LABEL_Y = 116;
-const GUIDE_STROKE = {...ROUND_STROKE, stroke: colors.outline, strokeWidth: 1.2, strokeDasharray: '2 4'};
+const GUIDE_STROKE = {
+  ...ROUND_STROKE,
+  stroke: colors.outline,
+  strokeWidth: 1.2,
+  strokeDasharray: '2 4',
+};
 const FOOTPRINT_XS = [40, 76, 112, 148, 184, 220, 256];
 
 export type Axis = 'vertical' | 'horizontal' | 'lateral';
@@ -14,7 +19,12 @@ export function PaceDrawing() {
       <Ground />
       <Path d="M40 92V52M260 92V52" {...ROUND_STROKE} stroke={colors.indigo} strokeWidth={2.5} />
       <Path d="M41 51l18 7l-18 7ZM261 51l18 7l-18 7Z" fill={colors.accent} />
-      <Path d="M104 36h22M94 46h28M104 56h14" {...ROUND_STROKE} stroke={colors.accentSoft} strokeWidth={3} />
+      <Path
+        d="M104 36h22M94 46h28M104 56h14"
+        {...ROUND_STROKE}
+        stroke={colors.accentSoft}
+        strokeWidth={3}
+      />
       <Runner x={152} y={56} />
       <Arrow from={[82, 112]} to={[40, 112]} />
       <Arrow from={[218, 112]} to={[260, 112]} />
@@ -105,7 +115,12 @@ function Angle({x, radius, angleDeg}: {x: number; radius: number; angleDeg: numb
   return (
     <>
       <Path d={`M${x} ${GROUND_Y}h${radius}${arc}Z`} fill={colors.accentSoft} />
-      <Path d={`M${x + radius} ${GROUND_Y}${arc}`} {...ROUND_STROKE} stroke={colors.primary} strokeWidth={2.5} />
+      <Path
+        d={`M${x + radius} ${GROUND_Y}${arc}`}
+        {...ROUND_STROKE}
+        stroke={colors.primary}
+        strokeWidth={2.5}
+      />
     </>
   );
 }
@@ -128,9 +143,20 @@ export function RollDrawing() {
       <Angle x={128} radius={100} angleDeg={14} />
       <G transform={`translate(124 ${GROUND_Y}) rotate(-14)`}>
         <Path d="M19 -50L18 -76H42L41 -50Z" fill={colors.accentSoft} />
-        <Path d="M4 -12C2 -30 10 -44 15 -56Q30 -48 45 -56C50 -44 58 -30 56 -12Z" fill={colors.indigo} />
+        <Path
+          d="M4 -12C2 -30 10 -44 15 -56Q30 -48 45 -56C50 -44 58 -30 56 -12Z"
+          fill={colors.indigo}
+        />
         <Path d="M30 -44V-26" {...ROUND_STROKE} stroke={colors.accent} strokeWidth={5} />
-        <Rect y={-14} width={60} height={13} rx={5} fill={colors.surface} stroke={colors.indigo} strokeWidth={2} />
+        <Rect
+          y={-14}
+          width={60}
+          height={13}
+          rx={5}
+          fill={colors.surface}
+          stroke={colors.indigo}
+          strokeWidth={2}
+        />
       </G>
       <Label x={124} y={112} name="outerEdge" />
     </>
@@ -143,7 +169,12 @@ function SpringLeg({x, length, isMuted}: {x: number; length: number; isMuted?: b
   const coils = `l8 ${-coil}${`l-16 ${-2 * coil}l16 ${-2 * coil}`.repeat(2)}l-16 ${-2 * coil}l8 ${-coil}`;
   return (
     <G opacity={isMuted ? 0.35 : 1}>
-      <Path d={`M${x} ${ankleY}v-4${coils}v-4`} {...ROUND_STROKE} stroke={colors.primary} strokeWidth={2.5} />
+      <Path
+        d={`M${x} ${ankleY}v-4${coils}v-4`}
+        {...ROUND_STROKE}
+        stroke={colors.primary}
+        strokeWidth={2.5}
+      />
       <Circle cx={x} cy={ankleY - length - 18} r={11} fill={colors.indigo} />
       <Shoe x={x - 9} y={GROUND_Y} scale={0.75} />
     </G>
@@ -204,7 +235,12 @@ export function ImpactDrawing({axes}: {axes: Axis[]}) {
     <G transform="translate(0 6)">
       <Ground />
       <Shoe x={176} y={GROUND_Y} scale={1.5} pitchDeg={14} />
-      <Path d="M168 86l-9 -5M168 99l-8 6M180 100v8M192 99l8 6" {...ROUND_STROKE} stroke={colors.accent} strokeWidth={2.5} />
+      <Path
+        d="M168 86l-9 -5M168 99l-8 6M180 100v8M192 99l8 6"
+        {...ROUND_STROKE}
+        stroke={colors.accent}
+        strokeWidth={2.5}
+      />
       <Arrow from={[140, 54]} to={[140, 12]} {...getEmphasis('vertical')} />
       <Label x={152} y={22} name="up" anchor="start" {...getEmphasis('vertical')} />
       <Arrow from={[140, 54]} to={[84, 54]} {...getEmphasis('horizontal')} />

@@ -7,7 +7,11 @@ import {colors, fonts} from '../../../theme';
 export const VIEW_BOX = {width: 300, height: 124};
 export const GROUND_Y = 92;
 
-export const ROUND_STROKE = {fill: 'none', strokeLinecap: 'round', strokeLinejoin: 'round'} as const;
+export const ROUND_STROKE = {
+  fill: 'none',
+  strokeLinecap: 'round',
+  strokeLinejoin: 'round',
+} as const;
 
 interface Position {
   x: number;
@@ -47,8 +51,19 @@ export function Shoe({x, y, pitchDeg = 0, scale = 1, isMuted}: ShoeProps) {
         strokeWidth={1.5}
         strokeLinejoin="round"
       />
-      <Path d="M17 -11L22 -18M24 -11L28 -16.5" {...ROUND_STROKE} stroke={colors.surface} strokeWidth={1.5} />
-      <Rect width={13} height={6} rx={3} transform="translate(32 -27) rotate(30)" fill={colors.accent} />
+      <Path
+        d="M17 -11L22 -18M24 -11L28 -16.5"
+        {...ROUND_STROKE}
+        stroke={colors.surface}
+        strokeWidth={1.5}
+      />
+      <Rect
+        width={13}
+        height={6}
+        rx={3}
+        transform="translate(32 -27) rotate(30)"
+        fill={colors.accent}
+      />
     </G>
   );
 }
