@@ -142,7 +142,7 @@ test.describe('with the emulators', {tag: '@firebase'}, () => {
 
     await pressButton(app, 'Back');
     await capture('feedback-discard', TOP_ONLY);
-    await pressButton(app, 'Keep writing');
+    await pressButton(app, 'Keep editing');
     await pressButton(app, 'Send feedback');
     await waitForToastEnd(app, 'Thanks for your feedback');
 

@@ -44,7 +44,5 @@ export const feedback = {
   discard: {
     title: 'Discard this feedback?',
     message: 'It hasn’t been sent.',
-    keepEditing: 'Keep writing',
-    confirm: 'Discard',
   },
 } as const;

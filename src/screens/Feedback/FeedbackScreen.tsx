@@ -5,6 +5,7 @@ import {Keyboard, type ScrollView, type TextInput} from 'react-native';
 import {object, string} from 'yup';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
+import {DiscardDraftDialog} from '../../components/DiscardDraftDialog';
 import {Divider} from '../../components/Divider';
 import {Screen} from '../../components/Screen';
 import {SegmentedControl} from '../../components/SegmentedControl';
@@ -22,7 +23,6 @@ import {
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useAppDispatch, useAppSelector} from '../../hooks/useCore';
 import {i18n} from '../../i18n';
-import {DiscardFeedbackDialog} from './DiscardFeedbackDialog';
 import {QueuedFeedbackCard, SentFeedbackCard} from './FeedbackLists';
 import {LinkedRunRow} from './LinkedRunRow';
 import {ScreenshotRow} from './ScreenshotRow';
@@ -136,7 +136,11 @@ export function FeedbackScreen() {
         </Text>
       </Card>
       <SentFeedbackCard />
-      <DiscardFeedbackDialog hasDraft={length > 0} />
+      <DiscardDraftDialog
+        hasDraft={length > 0}
+        title={t('feedback.discard.title')}
+        message={t('feedback.discard.message')}
+      />
     </Screen>
   );
 }
