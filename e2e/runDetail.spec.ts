@@ -15,9 +15,9 @@ async function recordRun(app: AppDriver, pods: 'both' | 'single') {
 test('a two-pod run shows left and right bars and flags a metric at 54/46', async ({app, page}) => {
   await recordRun(app, 'both');
 
-  const contactRow = page.getByRole('button', {name: 'Contact time: left 54.0%, right 46.0%'});
+  const contactRow = page.getByRole('button', {name: /^Contact time, .*L 54\.0%, .*R 46\.0%/});
   await expect(contactRow).toContainText('Imbalance');
-  await expect(page.getByRole('button', {name: /: left [\d.]+%, right/})).toHaveCount(12);
+  await expect(page.getByRole('button', {name: /, L [\d.]+%, .+, R [\d.]+%/})).toHaveCount(12);
 });
 
 test('a single-pod run has no balance section', async ({app, page}) => {

@@ -23,6 +23,8 @@ async function openRunWithoutSummary(
 test('outdoor run', async ({app, page, capture}) => {
   await openSampleRun(app, {contactLeftPct: 54, notes: 'River path out, forest back.'});
   await capture('run-detail');
+  await page.getByRole('button', {name: /^Contact time, Imbalance/}).scrollIntoViewIfNeeded();
+  await capture('run-detail-balance', MODAL);
   await page.getByRole('img', {name: 'Pace over time'}).hover();
   await page.mouse.down();
   await page.mouse.move(280, 420, {steps: 5});

@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {
   BALANCE_METRICS,
   type Balance,
@@ -17,6 +17,11 @@ import {formatShares} from './formatRunValues';
 import type {RunCardProps} from './runCard';
 
 const BAR_HEIGHT = 10;
+/** Fits the longest value, "10.2 kN/m", so that every bar has its middle in the same place. */
+const SIDE_WIDTH = 66;
+const SIDES = ['left', 'right'] as const;
+
+type Side = (typeof SIDES)[number];
 
 interface BalanceRowProps {
   metric: BalanceMetric;
@@ -27,21 +32,26 @@ interface BalanceRowProps {
 function BalanceRow({metric, balance, onSelectMetric}: BalanceRowProps) {
   const {t} = useTranslation();
   const units = useUnits();
+  const {fontScale} = useWindowDimensions();
   const shares = formatShares(balance.leftPct);
-  const label = t(`runDetail.balance.${balance.isImbalanced ? 'flaggedLabel' : 'label'}`, {
-    metric: getMetricLabel(metric),
-    ...shares,
-  });
+  const formatShare = (side: Side) => `${t(`common.sideLetters.${side}`)} ${shares[`${side}Pct`]}%`;
+  const formatValue = (side: Side) => formatMetric(metric, balance[`${side}Value`], units);
+  const spokenParts = [
+    getMetricLabel(metric),
+    ...(balance.isImbalanced ? [t('runDetail.balance.imbalance')] : []),
+    ...SIDES.flatMap(side => [formatShare(side), formatValue(side)]),
+  ];
+  const label = spokenParts.join(', ');
 
-  function renderSide(side: 'left' | 'right') {
+  function renderSide(side: Side) {
+    const textProps = {align: side, maxFontSizeMultiplier: MAX_FONT_SCALE};
     return (
-      <View style={styles.side}>
-        <Text
-          variant="captionStrong"
-          color={side}
-          align={side}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}>
-          {`${shares[`${side}Pct`]}%`}
+      <View style={{minWidth: SIDE_WIDTH * Math.min(fontScale, MAX_FONT_SCALE)}}>
+        <Text variant="captionStrong" color={side} {...textProps}>
+          {formatShare(side)}
+        </Text>
+        <Text variant="caption" color="textSecondary" {...textProps}>
+          {formatValue(side)}
         </Text>
       </View>
     );
@@ -49,7 +59,7 @@ function BalanceRow({metric, balance, onSelectMetric}: BalanceRowProps) {
 
   const content = (
     <>
-      <View style={[styles.line, styles.heading]}>
+      <View style={styles.heading}>
         <Text variant="label" style={styles.name}>
           {getMetricLabel(metric)}
         </Text>
@@ -57,7 +67,7 @@ function BalanceRow({metric, balance, onSelectMetric}: BalanceRowProps) {
           <Pill tone="warning" icon="alert" label={t('runDetail.balance.imbalance')} />
         )}
       </View>
-      <View style={styles.line}>
+      <View style={styles.sides}>
         {renderSide('left')}
         <View style={styles.bar}>
           <View style={[styles.leftBar, {flex: balance.leftPct}]} />
@@ -65,14 +75,6 @@ function BalanceRow({metric, balance, onSelectMetric}: BalanceRowProps) {
           <View style={styles.midline} />
         </View>
         {renderSide('right')}
-      </View>
-      <View style={styles.line}>
-        <Text variant="caption" color="textSecondary">
-          {formatMetric(metric, balance.leftValue, units)}
-        </Text>
-        <Text variant="caption" color="textSecondary">
-          {formatMetric(metric, balance.rightValue, units)}
-        </Text>
       </View>
     </>
   );
@@ -100,7 +102,7 @@ export function BalanceCard({summary, onSelectMetric}: BalanceCardProps) {
   }
   const flaggedRows = rows.filter(({balance}) => balance.isImbalanced);
   const evenRows = rows.filter(({balance}) => !balance.isImbalanced);
-  const legend = (['left', 'right'] as const).map(side => (
+  const legend = SIDES.map(side => (
     <View key={side} style={styles.legend}>
       <View style={[styles.legendDot, {backgroundColor: colors[side]}]} />
       <Text variant="captionStrong" color={side}>
@@ -127,11 +129,10 @@ const styles = StyleSheet.create({
   legend: {flexDirection: 'row', alignItems: 'center', gap: spacing.xs},
   legendDot: {width: 8, height: 8, borderRadius: radii.pill},
   verdict: {marginTop: -spacing.sm},
-  line: {flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between'},
-  heading: {marginBottom: spacing.xxs},
+  heading: {flexDirection: 'row', alignItems: 'center', marginBottom: spacing.xxs},
   name: {flex: 1},
-  side: {minWidth: 50},
-  bar: {flex: 1, flexDirection: 'row', gap: spacing.xxs, height: BAR_HEIGHT, marginHorizontal: 2},
+  sides: {flexDirection: 'row'},
+  bar: {flex: 1, flexDirection: 'row', gap: spacing.xxs, height: BAR_HEIGHT, marginTop: spacing.xs},
   leftBar: {
     borderTopLeftRadius: BAR_HEIGHT / 2,
     borderBottomLeftRadius: BAR_HEIGHT / 2,

@@ -104,9 +104,10 @@ function BlockCard({comparison}: {comparison: RepetitionComparison}) {
   const {step, repetitions, inTargetCount, incompleteCount, averagePaceSPerKm} = comparison;
   const average = formatPaceWithUnit(averagePaceSPerKm, units);
   return (
-    <Card
-      title={t('runDetail.repetitions.title')}
-      accessory={`${describePlan(comparison, units)} · ${t('runDetail.chart.average')} ${average}`}>
+    <Card title={t('runDetail.repetitions.title')} accessory={describePlan(comparison, units)}>
+      <Text variant="caption" color="textSecondary" style={styles.average}>
+        {t('runDetail.repetitions.average', {pace: average})}
+      </Text>
       <RepetitionBars repetitions={repetitions} units={units} />
       {step.targetPace && inTargetCount !== null && (
         <View style={styles.target}>
@@ -145,6 +146,7 @@ export function RepetitionsCard({summary}: Pick<RunCardProps, 'summary'>) {
 }
 
 const styles = StyleSheet.create({
+  average: {marginTop: -spacing.sm},
   bars: {flexDirection: 'row', alignItems: 'flex-end'},
   column: {flex: 1, alignItems: 'center', gap: spacing.xxs},
   bar: {

@@ -62,9 +62,8 @@ export const runDetail = {
     prompt: 'Match the treadmill',
     promptDetail: 'Enter the distance it showed',
     applied: 'Corrected by {{change}}%',
-    appliedDetail: 'The pod measured {{distance}}',
-    explanation:
-      'The pod measured {{distance}}. Distance, pace, stride and splits will follow what you enter.',
+    podDistance: 'The pod measured {{distance}}',
+    explanation: 'Distance, pace, stride and splits will follow the treadmill.',
     field: 'Treadmill distance',
     outOfRange: 'That’s more than 15% from the pod’s distance. Enter {{min}} to {{max}} {{unit}}.',
     preview: '{{change}}%, for an average pace of {{pace}}',
@@ -100,8 +99,6 @@ export const runDetail = {
     even: 'No imbalance above 3% in this run.',
     uneven_one: '{{count}} measure shows an imbalance above 3%.',
     uneven_other: '{{count}} measures show an imbalance above 3%.',
-    label: '{{metric}}: left {{leftPct}}%, right {{rightPct}}%',
-    flaggedLabel: '{{metric}}: left {{leftPct}}%, right {{rightPct}}%, imbalance',
   },
   splits: {
     title: 'Splits',
@@ -121,7 +118,7 @@ export const runDetail = {
       recovery: 'Recovery',
       coolDown: 'Cool-down',
     },
-    balance: 'L {{leftPct}}% R {{rightPct}}%',
+    balance: 'L {{leftPct}}% / R {{rightPct}}%',
     showAll: 'Show all {{count}} laps',
   },
   repetitions: {
@@ -132,6 +129,7 @@ export const runDetail = {
     chartLabel: 'Pace of each repetition: {{paces}}',
     inTarget: '{{inTargetCount}} of {{count}} in target',
     target: 'Target {{fastest}}–{{slowest}}',
+    average: 'Average pace {{pace}}',
     drift: 'Last compared with first',
     incomplete_one: '{{count}} repetition ended early and isn’t compared.',
     incomplete_other: '{{count}} repetitions ended early and aren’t compared.',

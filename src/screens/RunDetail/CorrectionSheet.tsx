@@ -79,9 +79,11 @@ export function CorrectionSheet({run, onClose}: {run: Run; onClose(): void}) {
   });
   const {distance, treadmillUnits, shouldRemember} = form.values;
   const {distanceScale} = readCorrection(distance, treadmillUnits);
-  const preview =
+  const hint =
     distanceScale === undefined
-      ? undefined
+      ? t('runDetail.correction.podDistance', {
+          distance: formatDistanceWithUnit(podDistanceM, treadmillUnits),
+        })
       : t('runDetail.correction.preview', {
           change: formatChange((distanceScale - 1) * 100, 1),
           pace: formatPaceWithUnit(
@@ -92,11 +94,17 @@ export function CorrectionSheet({run, onClose}: {run: Run; onClose(): void}) {
 
   return (
     <Sheet isVisible title={t('runDetail.actions.correct')} onClose={onClose}>
-      <Text color="textSecondary">
-        {t('runDetail.correction.explanation', {
-          distance: formatDistanceWithUnit(podDistanceM, treadmillUnits),
-        })}
-      </Text>
+      <TextField
+        label={t('runDetail.correction.field')}
+        unit={getDistanceUnit(treadmillUnits)}
+        inputMode="decimal"
+        returnKeyType="done"
+        maxLength={MAX_DISTANCE_LENGTH}
+        value={distance}
+        onChangeText={form.handleChange('distance')}
+        hint={hint}
+        error={form.touched.distance && form.errors.distance}
+      />
       <SegmentedControl
         label={t('runDetail.correction.unitsLabel')}
         options={(['km', 'mi'] as const).map(value => ({
@@ -106,17 +114,9 @@ export function CorrectionSheet({run, onClose}: {run: Run; onClose(): void}) {
         value={treadmillUnits}
         onChange={value => form.setFieldValue('treadmillUnits', value)}
       />
-      <TextField
-        label={t('runDetail.correction.field')}
-        unit={getDistanceUnit(treadmillUnits)}
-        inputMode="decimal"
-        returnKeyType="done"
-        maxLength={MAX_DISTANCE_LENGTH}
-        value={distance}
-        onChangeText={form.handleChange('distance')}
-        hint={preview}
-        error={form.touched.distance && form.errors.distance}
-      />
+      <Text variant="caption" color="textSecondary">
+        {t('runDetail.correction.explanation')}
+      </Text>
       <SwitchRow
         title={t('runDetail.correction.remember')}
         subtitle={t('runDetail.correction.rememberDetail')}

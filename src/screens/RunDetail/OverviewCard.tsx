@@ -102,7 +102,7 @@ function CorrectionRow({run, onPress}: {run: Run; onPress(): void}) {
       ? {title: t('runDetail.correction.prompt'), subtitle: t('runDetail.correction.promptDetail')}
       : {
           title: t('runDetail.correction.applied', {change}),
-          subtitle: t('runDetail.correction.appliedDetail', {distance}),
+          subtitle: t('runDetail.correction.podDistance', {distance}),
         };
   return <ListRow icon="tune-variant" {...text} onPress={onPress} />;
 }

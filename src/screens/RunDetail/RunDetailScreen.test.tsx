@@ -46,7 +46,7 @@ describe('content', () => {
   it('has left and right bars for all twelve balance metrics', async () => {
     await openRunDetail();
 
-    expect(screen.getAllByRole('button', {name: /: left [\d.]+%, right/})).toHaveLength(12);
+    expect(screen.getAllByRole('button', {name: /, L [\d.]+%, .+, R [\d.]+%/})).toHaveLength(12);
   });
 
   it('ends the splits with the partial one', async () => {
@@ -85,7 +85,9 @@ describe('content', () => {
     await openRunDetail({lapDistanceM: 800, contactLeftPct: 52});
 
     expect(listLabels(/^Lap 2/)).toEqual([
-      expect.stringMatching(/^Lap 2, 3:20, 800 m, 4:10 \/km, \d+ spm · \d+ ms · L 52.0% R 48.0%$/),
+      expect.stringMatching(
+        /^Lap 2, 3:20, 800 m, 4:10 \/km, \d+ spm · \d+ ms · L 52.0% \/ R 48.0%$/,
+      ),
     ]);
   });
 
