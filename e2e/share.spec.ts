@@ -2,13 +2,13 @@ import type {Locator} from '@playwright/test';
 import {PNG} from 'pngjs';
 import {expect, test} from './support/fixtures';
 import {
+  CAPTURE_SCALE,
   captureNoiseSegments,
   countSentFiles,
+  measureSegmentHeightsPx,
   openSharePreview,
   readSentFile,
 } from './support/share';
-
-const CAPTURE_SCALE = 3;
 
 /** The figure's box within the image, and whether its text fits that box. */
 function measureFigure(figure: Locator) {
@@ -42,12 +42,7 @@ test('an 8-hour run is shared as one image with its summary numbers in full', as
   await app.openAsGuest();
   await app.addRun({title: 'Ultra', durationS: 8 * 3600, speedMps: 3.5, isNoisy: false});
   await openSharePreview(app, 'Ultra');
-  const segmentHeightsPx = await page
-    .getByTestId(/^share-segment-/)
-    .evaluateAll(
-      (segments, scale) => segments.map(segment => segment.clientHeight * scale),
-      CAPTURE_SCALE,
-    );
+  const segmentHeightsPx = await measureSegmentHeightsPx(app);
 
   await page.getByRole('button', {name: 'Share to chat app'}).click();
   await page.getByRole('button', {name: 'WhatsApp'}).click({timeout: 60_000});

@@ -7,6 +7,7 @@ import type {CaptureOptions} from '../support/captureScreen';
 import {expect, test} from '../support/fixtures';
 import {
   captureNoiseSegments,
+  measureSegmentHeightsPx,
   openExportSheet,
   openSharePreview,
   readSentFile,
@@ -20,6 +21,7 @@ function pressButton({page}: AppDriver, name: string | RegExp) {
 
 /** Writes the stitched file itself beside the screenshots. */
 async function saveStitchedImage(app: AppDriver, name: string) {
+  expect(Math.max(...(await measureSegmentHeightsPx(app)))).toBeLessThan(4000);
   await pressButton(app, 'Save to album');
   const directory = path.join(PROJECT_DIRECTORY, 'screenshots');
   await mkdir(directory, {recursive: true});
@@ -98,6 +100,15 @@ test('share preview states', async ({app, capture}) => {
   await pressButton(app, 'Share to chat app');
   await expect(page.getByText(/^Image too large/)).toBeVisible({timeout: 60_000});
   await capture('share-too-large', STATE_OPTIONS);
+});
+
+test('share preview of a run that was deleted', async ({app, capture}) => {
+  const run = await app.addRun({title: 'Morning run'});
+  await openSharePreview(app, 'Morning run');
+  await app.page.evaluate(row => {
+    window.instep.core.dispatch({type: 'runs/runsAdded', payload: [{...row, deleted: true}]});
+  }, run);
+  await capture('share-deleted', STATE_OPTIONS);
 });
 
 test('export of one run', async ({app, capture}) => {

@@ -2,6 +2,9 @@ import {expect} from '@playwright/test';
 import type {AppDriver} from './appDriver';
 import {chooseRunAction, openRunFromHistory} from './runDetail';
 
+/** Pixels per point in the preview's captures. */
+export const CAPTURE_SCALE = 3;
+
 export async function openSharePreview(app: AppDriver, title: string) {
   await openRunFromHistory(app, title);
   await app.page.getByRole('button', {name: 'Share', exact: true}).click();
@@ -12,6 +15,13 @@ export async function openExportSheet(app: AppDriver, title: string) {
   await openRunFromHistory(app, title);
   await chooseRunAction(app, 'Export file');
   await expect(app.page.getByRole('heading', {name: 'Export run'})).toBeVisible();
+}
+
+export async function measureSegmentHeightsPx({page}: AppDriver) {
+  const heights = await page
+    .getByTestId(/^share-segment-/)
+    .evaluateAll(segments => segments.map(segment => segment.clientHeight));
+  return heights.map(height => height * CAPTURE_SCALE);
 }
 
 export function countSentFiles({page}: AppDriver) {

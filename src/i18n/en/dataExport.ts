@@ -1,7 +1,7 @@
 export const dataExport = {
   title: 'Export run',
   formats: {
-    fit: {title: 'FIT', subtitle: 'For Garmin, Strava and training apps'},
+    fit: {title: 'FIT', subtitle: 'For Garmin, Strava and more'},
     gpx: {title: 'GPX', subtitle: 'The route, for map apps'},
     csv: {title: 'CSV', subtitle: 'Every sample, for spreadsheets'},
   },

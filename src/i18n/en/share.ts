@@ -1,7 +1,7 @@
 export const share = {
   title: 'Share',
   showRoute: 'Include route',
-  showRouteDetail: 'Shows others where you ran',
+  showRouteDetail: 'Shows where you ran',
   toChatApp: 'Share to chat app',
   toAlbum: 'Save to album',
   more: 'More',

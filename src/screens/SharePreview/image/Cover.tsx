@@ -130,7 +130,7 @@ export function Cover({run, summary, showsRoute}: RunCardProps & {showsRoute: bo
             <Figure
               key={metric}
               variant="title"
-              label={getMetricLabel(metric)}
+              label={metric === 'contactMs' ? t('runDetail.contact') : getMetricLabel(metric)}
               value={formatMetricValue(metric, summary.averages[metric], units)}
               unit={getMetricUnit(metric, units)}
             />
@@ -156,7 +156,7 @@ const styles = StyleSheet.create({
   routeGlow: {opacity: 0.5},
   distance: {flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm, marginTop: spacing.sm},
   distanceValue: {flexShrink: 1},
-  figures: {flexDirection: 'row', gap: spacing.md},
+  figures: {flexDirection: 'row', gap: spacing.lg},
   figure: {flex: 1},
   gaitFigures: {paddingTop: spacing.lg, borderTopWidth: 1, borderTopColor: colors.darkSurface},
 });
