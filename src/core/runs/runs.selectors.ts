@@ -4,7 +4,7 @@ import {selectUserId} from '../account/account.slice';
 import type {RootState} from '../rootReducer';
 import {runsAdapter} from './runs.slice';
 
-const {selectAll, selectById} = runsAdapter.getSelectors((state: RootState) => state.runs);
+const {selectAll} = runsAdapter.getSelectors((state: RootState) => state.runs);
 
 /** Includes deleted runs and other accounts' runs. Newest first. */
 export const selectStoredRuns = selectAll;
@@ -19,7 +19,7 @@ export const selectVisibleRuns = createSelector([selectAll, selectUserId], (runs
 );
 
 export function selectVisibleRun(state: RootState, runId: string): Run | undefined {
-  const run: Run | undefined = selectById(state, runId);
+  const run = state.runs.entities[runId];
   return run && isVisibleRun(run, selectUserId(state)) ? run : undefined;
 }
 

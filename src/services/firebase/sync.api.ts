@@ -1,3 +1,4 @@
+import {fromByteArray} from 'base64-js';
 import {FirebaseError} from 'firebase/app';
 import {
   Bytes,
@@ -146,7 +147,8 @@ export function createSyncApi(firestore: Firestore): SyncApi {
       const batch = writeBatch(firestore);
       for (const {index, bytes} of chunks) {
         const chunkRef = getDocumentRef(userId, 'runs', runId, 'chunks', String(index));
-        batch.set(chunkRef, {index, bytes: Bytes.fromUint8Array(bytes)});
+        // `Bytes.fromUint8Array` builds its string one character at a time.
+        batch.set(chunkRef, {index, bytes: Bytes.fromBase64String(fromByteArray(bytes))});
       }
       return mapErrors(batch.commit());
     },

@@ -1,4 +1,5 @@
 import {array, lazy, number, object, string, type AnyObjectSchema} from 'yup';
+import {isFactorValid} from '../../domain/calibration/calibrationFactor';
 import type {PodCalibration} from '../../domain/pods/pod';
 import {MAX_RUN_DURATION_S, RUN_MODES} from '../../domain/runs/run';
 import {MAX_BLOCK_COUNT, MAX_REPETITION_COUNT} from '../../domain/workouts/workout';
@@ -93,7 +94,7 @@ const profileSchema = object({
 
 const calibrationSchema = object({
   serialNumber: text,
-  calibrationFactor: number().min(0.85).max(1.15).defined(),
+  calibrationFactor: quantity.test(factor => isFactorValid(factor)),
   calibratedAt: epochMs.nullable(),
   updatedAt: epochMs,
 });
