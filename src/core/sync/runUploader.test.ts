@@ -96,6 +96,20 @@ describe('upload', () => {
     expect(phone.getRun().syncState).toBe('synced');
   });
 
+  test('uploads a run whose chunk fails its checksum and whose summary is lost', async () => {
+    const {phone} = await setUpPhone();
+    const {rows} = phone.services.storage;
+    phone.setOnline(false);
+    await phone.addRun();
+    rows.set('run/run-1/chunk/0', `${rows.get('run/run-1/chunk/0').slice(0, -12)}AAAAAAAAAAAA`);
+    rows.delete('run/run-1/summary');
+
+    phone.setOnline(true);
+    await phone.waitUntilIdle();
+
+    expect(phone.getRun().syncState).toBe('synced');
+  });
+
   test('continues a long run after its last uploaded chunk', async () => {
     const {phone, clock} = await setUpPhone();
     const isSecondHour = ({name, args}) => name === 'writeChunks' && args[2][0].index === 12;
@@ -223,6 +237,20 @@ describe('failure', () => {
 
     phone.setOnline(true);
     await phone.waitUntilIdle();
+
+    expect(account.runs.listRows().map(run => run.id)).toEqual(['run-0']);
+  });
+
+  test('retries an untried run ahead of those that keep losing their requests', async () => {
+    const {phone, account, clock} = await setUpPhone();
+    phone.requests.setHandler(dropRequest, ({args}) => /^run-[1-5]$/.test(args[1]));
+    const runs = Array.from({length: 6}, (_, index) =>
+      buildRun({id: `run-${index}`, userId: TEST_USER_ID, startedAt: index}),
+    );
+    phone.dispatch(runsAdded(runs));
+    await phone.waitUntilIdle();
+
+    await clock.advanceTime(5000);
 
     expect(account.runs.listRows().map(run => run.id)).toEqual(['run-0']);
   });

@@ -37,6 +37,9 @@ function toCloudRun({userId, syncState, isDownloaded, deleted, ...cloudRun}: Run
 export function createRunUploader(retries: RetrySchedule) {
   /** By run ID. Outlasts a session, so that a long run makes progress on a network that drops. */
   const uploadedChunkCounts = new Map<string, number>();
+  /** By run ID. Runs that keep timing out go last, so that they cannot hold up the others. */
+  const attemptCounts = new Map<string, number>();
+  const getAttemptCount = (runId: string) => attemptCounts.get(runId) ?? 0;
 
   async function uploadChunks(session: SyncSession, run: Run) {
     const {userId, getState, sendRequest} = session;
@@ -84,7 +87,9 @@ export function createRunUploader(retries: RetrySchedule) {
       session.dispatch(cloudRunsReceived({userId: session.userId, ...mergeChanges(changes)})),
     );
     const failedIds = await transferRuns(session, runIds, 'sync-upload', async runId => {
+      attemptCounts.set(runId, getAttemptCount(runId) + 1);
       results.addItem(await uploadRun(session, runId));
+      attemptCounts.delete(runId);
       uploadedChunkCounts.delete(runId);
       retries.resetRetry(runId);
     });
@@ -106,6 +111,7 @@ export function createRunUploader(retries: RetrySchedule) {
       return;
     }
     const runIds = runs.map(run => run.id);
+    runIds.sort((first, second) => getAttemptCount(first) - getAttemptCount(second));
     dispatch(uploadsStarted(runIds));
     const remainingIds = await uploadAllRuns(session, runIds);
     if (!session.isCancelled()) {
