@@ -39,11 +39,10 @@ export const liveRun = {
     repetition: '{{kind}} {{number}} of {{total}}',
     remaining: 'Remaining',
     elapsed: 'Step time',
-    untilLap: 'Until you tap Next step',
     next: 'Next: {{step}}',
     last: 'Last step',
     complete: 'Workout complete',
-    completeMessage: 'Keep going, or stop',
+    completeMessage: 'Still recording',
     paceStatus: {tooFast: 'Slow down', inRange: 'On pace', tooSlow: 'Speed up'},
   },
   controls: {

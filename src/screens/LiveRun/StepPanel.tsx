@@ -61,8 +61,8 @@ export function StepPanel() {
 
   if (!step) {
     return (
-      <View style={styles.panel}>
-        <Icon name="flag-checkered" size={24} color="liveSuccess" />
+      <View style={[styles.panel, styles.completePanel]}>
+        <Icon name="flag-checkered" size={28} color="liveSuccess" />
         <PanelText isTitle text={t('liveRun.step.complete')} />
         <PanelText text={t('liveRun.step.completeMessage')} />
       </View>
@@ -91,7 +91,7 @@ export function StepPanel() {
           </View>
         )}
       </View>
-      <PanelText text={step.isOpenEnded ? t('liveRun.step.untilLap') : nextStepText} />
+      <PanelText text={step.isOpenEnded ? t('workouts.untilLap') : nextStepText} />
     </View>
   );
 }
@@ -105,6 +105,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
     backgroundColor: colors.darkSurface,
   },
+  completePanel: {justifyContent: 'center', gap: spacing.xs},
   track: {height: 6, borderRadius: radii.pill, backgroundColor: colors.darkSurface},
   progress: {height: 6, borderRadius: radii.pill, backgroundColor: colors.accent},
 });

@@ -81,7 +81,7 @@ const styles = StyleSheet.create({
     flex: 1,
     justifyContent: 'center',
     paddingLeft: spacing.xl,
-    paddingRight: spacing.sm,
+    paddingRight: spacing.md,
     borderRadius: radii.card,
     backgroundColor: colors.surface,
   },
