@@ -25,6 +25,10 @@ export function createPhoneNotifications(
   {appState, device, permissions}: Pick<Services, 'appState' | 'device' | 'permissions'>,
 ): Notifications {
   const {default: notifee, AndroidImportance, AndroidForegroundServiceType: ServiceType} = library;
+  const channels = {
+    ongoing: {importance: AndroidImportance.LOW},
+    notices: {importance: AndroidImportance.HIGH, sound: 'default'},
+  };
   const pressedActions = createEmitter<RunNotificationAction>();
   /** Empty while the foreground service is stopped. */
   let runningTypes: Notifee.AndroidForegroundServiceType[] = [];
@@ -44,8 +48,8 @@ export function createPhoneNotifications(
     }
   }
 
-  function createChannel(id: 'ongoing' | 'notices', importance: Notifee.AndroidImportance) {
-    return notifee.createChannel({id, name: i18n.t(`recording.channels.${id}`), importance});
+  function createChannel(id: keyof typeof channels) {
+    return notifee.createChannel({id, name: i18n.t(`recording.channels.${id}`), ...channels[id]});
   }
 
   /** Android 14 ends the app for a type whose permission is missing, as after a revocation. */
@@ -71,7 +75,7 @@ export function createPhoneNotifications(
       body,
       android: {
         ...ANDROID_OPTIONS,
-        channelId: await createChannel('ongoing', AndroidImportance.LOW),
+        channelId: await createChannel('ongoing'),
         asForegroundService,
         foregroundServiceTypes: runningTypes,
         ongoing: true,
@@ -123,7 +127,7 @@ export function createPhoneNotifications(
     },
     subscribeToActions: pressedActions.subscribe,
     async showNotice({title, body}) {
-      const channelId = await createChannel('notices', AndroidImportance.HIGH);
+      const channelId = await createChannel('notices');
       await notifee.displayNotification({
         title,
         body,

@@ -5,6 +5,6 @@
 -->
 <data-extraction-rules>
     <device-transfer>
-        <include domain="file" path="async-storage/databases/instep/" />
+        <include domain="database" path="async-storage/databases/instep/" />
     </device-transfer>
 </data-extraction-rules>
