@@ -1,18 +1,12 @@
 import {FirebaseAuthError, type Auth} from 'firebase-admin/auth';
 import {FieldValue, type Firestore} from 'firebase-admin/firestore';
 import type {SignInTarget} from '../../src/domain/account/signInInput';
+import {DEFAULT_PROFILE} from '../../src/domain/profile/profile';
 
 const DELETE_PAGE_SIZE = 400;
 
 /** `updatedAt` is 0, so that any profile edit made as a guest wins over these values. */
-const INITIAL_PROFILE = {
-  displayName: '',
-  units: 'km',
-  weeklyGoalM: 20_000,
-  heightCm: null,
-  weightKg: null,
-  updatedAt: 0,
-};
+const INITIAL_PROFILE = {...DEFAULT_PROFILE, updatedAt: 0};
 
 function ignoreMissingUser(error: unknown) {
   if (error instanceof FirebaseAuthError && error.code === 'auth/user-not-found') {

@@ -1,5 +1,5 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
-import type {Profile} from '../../domain/profile/profile';
+import {DEFAULT_PROFILE, type Profile} from '../../domain/profile/profile';
 import {getNextUpdatedAt} from '../../domain/runs/timestamps';
 import type {CloudProfile} from '../../services/firebase/sync';
 
@@ -17,11 +17,7 @@ export interface ProfileState extends Profile {
 }
 
 const initialState: ProfileState = {
-  displayName: '',
-  units: 'km',
-  weeklyGoalM: 20_000,
-  heightCm: null,
-  weightKg: null,
+  ...DEFAULT_PROFILE,
   updatedAt: 0,
   unsyncedChanges: {},
   lastSyncedAt: null,

@@ -9,3 +9,11 @@ export interface Profile {
   heightCm: number | null;
   weightKg: number | null;
 }
+
+export const DEFAULT_PROFILE: Profile = {
+  displayName: '',
+  units: 'km',
+  weeklyGoalM: 20_000,
+  heightCm: null,
+  weightKg: null,
+};

@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {fireEvent, screen, within} from '@testing-library/react-native';
 import {
   actAndFlush,
   pressControl,
@@ -87,7 +87,8 @@ test('uploads guest runs after a confirmation', async () => {
   await renderComponent(phone, <SyncCard />);
 
   await pressControl('Upload 1 guest run');
-  await pressControl('Upload');
+  const dialog = within(screen.getByLabelText('Upload 1 guest run?'));
+  await actAndFlush(() => fireEvent.press(dialog.getByRole('button', {name: 'Upload'})));
 
   expect(phone.getRun()).toMatchObject({userId: TEST_USER_ID, syncState: 'synced'});
 });
