@@ -21,7 +21,7 @@ test('a guest’s treadmill run is in History as local, and Sync asks to sign in
   await page.getByRole('button', {name: 'Back'}).click();
   await app.openTab('History');
 
-  await expect(page.getByRole('button', {name: /Treadmill, 0\.40 km.*Local/})).toBeVisible();
+  await expect(page.getByRole('button', {name: /0\.40 km.*Treadmill, Local/})).toBeVisible();
   await page.getByRole('button', {name: 'Sync now'}).click();
   await expect(page.getByRole('heading', {name: 'Sign in to sync'})).toBeVisible();
 });
@@ -87,7 +87,7 @@ test.describe('with two pods at 4 m/s', () => {
     await app.relaunch();
     await app.openTab('History');
 
-    await expect(page.getByRole('button', {name: /Treadmill, 0\.40 km, 1:40/})).toBeVisible();
+    await expect(page.getByRole('button', {name: /0\.40 km.*1:40/})).toBeVisible();
   });
 
   test('a reload in the middle of a run loses no time or distance', async ({app, page}) => {

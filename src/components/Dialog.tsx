@@ -4,9 +4,8 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useModalPresence} from '../hooks/useModalPresence';
 import {colors, radii, scaleSize, spacing, type Tone} from '../theme';
 import {Button, type ButtonAction} from './Button';
+import {CenteredMessage} from './CenteredMessage';
 import type {IconName} from './Icon';
-import {IconBadge} from './IconBadge';
-import {Text} from './Text';
 
 export interface DialogProps {
   isVisible: boolean;
@@ -43,17 +42,13 @@ export function Dialog(props: DialogProps) {
             {paddingTop: insets.top + spacing.xl, paddingBottom: insets.bottom + spacing.xl},
           ]}>
           <View style={styles.dialog}>
-            <View style={styles.text}>
-              {icon && <IconBadge icon={icon} tone={tone} size={scaleSize(56)} />}
-              <Text role="heading" variant="title" align="center">
-                {title}
-              </Text>
-              {message ? (
-                <Text color="textSecondary" align="center">
-                  {message}
-                </Text>
-              ) : null}
-            </View>
+            <CenteredMessage
+              title={title}
+              message={message}
+              icon={icon}
+              iconSize={scaleSize(56)}
+              tone={tone}
+            />
             {children}
             <View style={styles.actions}>
               {actions.map((action, index) => (
@@ -84,6 +79,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
     backgroundColor: colors.surface,
   },
-  text: {alignItems: 'center', gap: spacing.sm},
   actions: {gap: spacing.sm},
 });
