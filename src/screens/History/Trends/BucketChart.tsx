@@ -50,7 +50,8 @@ export function BucketChart(props: BucketChartProps) {
   return (
     <View
       accessible
-      role="slider"
+      // With role="slider", iOS lacks the trait that lets VoiceOver step through the values.
+      accessibilityRole="adjustable"
       aria-label={label}
       aria-valuemin={0}
       aria-valuemax={buckets.length - 1}

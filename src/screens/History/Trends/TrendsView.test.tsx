@@ -19,7 +19,7 @@ async function createCoreWithRuns() {
 }
 
 function getChart(name) {
-  return screen.getByRole('slider', {name});
+  return screen.getByRole('adjustable', {name});
 }
 
 function expectReadout(chartName, text) {
