@@ -3,7 +3,7 @@ export interface AlertRule {
   margin: number;
   /** The time constant of the smoothing. */
   smoothingS: number;
-  /** How long the value must stay outside the range before the first alert. */
+  /** How long the value must stay beyond the margin before the first alert. */
   holdS: number;
   /** The shortest time between two alerts. It doubles with each repeat that brings no change. */
   cooldownS: number;
@@ -45,7 +45,8 @@ export function createAlertDetector(rule: AlertRule) {
       resetDetector();
       return null;
     }
-    const deviation = getDeviation(smoothValue(value, timeS), range, excursion ? 0 : rule.margin);
+    const margin = excursion?.alertCount ? 0 : rule.margin;
+    const deviation = getDeviation(smoothValue(value, timeS), range, margin);
     if (deviation !== excursion?.deviation) {
       excursion = deviation && {deviation, sinceS: timeS, alertCount: 0};
     }
