@@ -1,4 +1,4 @@
-import type {StartOptions} from '../../src/core/recording/recordingController';
+import type {StartOptions} from '../../src/core/recording/runSetup';
 import type {PodSide} from '../../src/domain/pods/pod';
 import {createRunnerCore} from './createRunnerCore';
 import {actAndFlush, renderApp} from './renderApp';

@@ -1,4 +1,4 @@
-import type {StartOptions} from '../../src/core/recording/recordingController';
+import type {StartOptions} from '../../src/core/recording/runSetup';
 import {settingsChanged, type Settings} from '../../src/core/settings/settings.slice';
 import {createSimulatedPhone} from '../replay/simulatedPhone';
 import type {TraceEvent} from '../replay/trace';

@@ -70,8 +70,14 @@ export function createStore(services: Services, extraArgument: Core) {
       return store.subscribe(() => {
         const previousValue = value;
         value = selectValue(store.getState());
-        if (value !== previousValue) {
+        if (value === previousValue) {
+          return;
+        }
+        try {
           listener(value, previousValue);
+        } catch (error) {
+          // The error would otherwise abort whichever code dispatched, such as the recorder.
+          crashReporter.recordError(error, 'store-listener');
         }
       });
     },

@@ -1,6 +1,11 @@
 import {buildWorkout} from '../../../dev/testing/builders';
 import {startScriptedRun} from '../../../dev/testing/scriptedRun';
-import {buildDropout, buildEvent, buildPodEvents} from '../../../dev/testing/traceBuilders';
+import {
+  buildDropout,
+  buildEvent,
+  buildKill,
+  buildPodEvents,
+} from '../../../dev/testing/traceBuilders';
 
 const settings = {isAutoPauseEnabled: true};
 
@@ -45,6 +50,26 @@ test('recovers the distance of a restart during a dropout', async () => {
   });
 
   expect(run.figures).toMatchObject({durationS: 53, distanceM: 200});
+});
+
+test('recovers the distance of a dropout that begins and ends with standing', async () => {
+  const getReading = timeS => ({speedMps: 0, totalDistanceM: timeS < 30 ? 0 : 120});
+  const events = [buildPodEvents({getReading}), buildDropout('single', 20.5, 59.5)];
+
+  expect((await getRunAt(80, events, {settings})).figures.distanceM).toBeCloseTo(120, 2);
+});
+
+test('waits for the runner after the app was gone for more than 10 minutes', async () => {
+  const events = [
+    buildPodWithStop(),
+    buildPodEvents({fromS: 700, toS: 720}).slice(1),
+    buildKill(40.5, 699),
+  ];
+
+  expect(await getRunAt(720, events, {settings})).toMatchObject({
+    pauseReason: 'recovery',
+    figures: {distanceM: 80},
+  });
 });
 
 test('does not pause for a dropout', async () => {

@@ -141,6 +141,23 @@ describe('dropouts', () => {
     expect(await measureDistanceM(buildPodEvents(), buildDropout('single', -1.5, 40.5))).toBe(400);
   });
 
+  test('credit a gap with a pause when the runner stood before and after it', async () => {
+    const getReading = timeS => ({speedMps: 0, totalDistanceM: timeS < 10 ? 0 : 200});
+    const events = [
+      buildPodEvents({getReading}),
+      buildDropout('single', 0.5, 49.5),
+      buildPause(20, 30),
+    ];
+
+    expect(await measureDistanceM(...events)).toBe(160);
+  });
+
+  test('do not limit the first meters to the walking speed before Start', async () => {
+    const pod = buildPodEvents({getReading: timeS => (timeS < 0 ? {speedMps: 1} : {}), fromS: -9});
+
+    expect(await measureDistanceM(pod, buildDropout('single', -5.5, 40.5))).toBe(400);
+  });
+
   test('add no guessed distance when the run stops during one', async () => {
     expect(await measureDistanceM(buildPodEvents(), buildDropout('single', 80.5, 200))).toBe(320);
   });
@@ -174,6 +191,26 @@ describe('two pods', () => {
     expect(await measureDistanceM(...pods, ...dropouts)).toBe(400);
   });
 
+  test('count a burst once when its pod rebooted within it', async () => {
+    const right = buildPodEvents({
+      side: 'right',
+      getReading: timeS =>
+        timeS > 40 ? {uptimeMs: (timeS - 40) * 1000, totalDistanceM: 4 * (timeS - 40)} : {},
+      getArrivalS: timeS => (timeS > 20 && timeS < 80 ? 80 : timeS),
+    });
+
+    const {run, samples} = await replayTrace(buildTrace([buildPodEvents({side: 'left'}), right]));
+
+    expect(run.distanceM).toBeCloseTo(400, 2);
+    expect([...samples.pods[1].contactMs]).toEqual(new Array(100).fill(240));
+  });
+
+  test('count a burst once when it holds the first packets of a pod', async () => {
+    const right = buildPodEvents({side: 'right', getArrivalS: timeS => Math.max(timeS, 40)});
+
+    expect(await measureDistanceM(buildPodEvents({side: 'left'}), right)).toBe(400);
+  });
+
   test('record with one pod when the other never sends', async () => {
     const pods = [
       buildPodEvents({side: 'left'}),
@@ -196,6 +233,16 @@ describe('an RSC pod', () => {
     const pod = buildPodEvents({profile: 'rsc', getReading: () => ({totalDistanceM: null})});
 
     expect(await measureDistanceM(pod, buildDropout('single', 40.5, 59.5))).toBe(332);
+  });
+
+  test('has the distance of a silence credited when the runner stood in a pause', async () => {
+    const pod = buildPodEvents({
+      profile: 'rsc',
+      getReading: timeS => ({totalDistanceM: 100 + 4 * (timeS > 60 ? timeS - 20 : timeS)}),
+      getArrivalS: timeS => (timeS > 30 && timeS < 70 ? null : timeS),
+    });
+
+    expect(await measureDistanceM(pod, buildPause(40, 60))).toBe(320);
   });
 
   test('has a burst of queued packets dated by their distance', async () => {

@@ -58,6 +58,30 @@ test('a fix at an impossible speed is dropped', async () => {
   );
 });
 
+test('a cached fix that is repeated until the real ones are within reach is dropped', async () => {
+  const cachedFixes = [1, 10, 20, 29].map(timeS => buildFix(timeS, -100));
+
+  expect(getTimes(await recordRoute(cachedFixes, buildFixes(30, 32)))).toEqual([30, 31, 32]);
+});
+
+test('an outlier that ends a gap is dropped', async () => {
+  const route = await recordRoute(buildFixes(1, 3), buildFix(60, -400), buildFixes(61, 62));
+
+  expect(getTimes(route)).toEqual([1, 2, 3, 61, 62]);
+});
+
+test('a cluster of outliers is dropped even when it comes within reach', async () => {
+  const cluster = Array.from({length: 12}, (_, index) => buildFix(4 + index, -80 + index));
+
+  const route = await recordRoute(buildFixes(1, 3), cluster, buildFixes(16, 17));
+
+  expect(getTimes(route)).toEqual([1, 2, 3, 16, 17]);
+});
+
+test('a fix that ends a gap is kept when Stop follows', async () => {
+  expect(getTimes(await recordRoute(buildFixes(1, 3), buildFixes(99, 99)))).toEqual([1, 2, 3, 99]);
+});
+
 test('a fix less accurate than 50 m is dropped', async () => {
   expect(
     getTimes(await recordRoute(buildFixes(1, 3), buildFix(4, 16, 51), buildFix(5, 20, 50))),

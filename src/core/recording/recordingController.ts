@@ -5,9 +5,8 @@ import {
   resumeRecording,
 } from '../../domain/recording/pauseControl';
 import {createRecorder, type Recorder} from '../../domain/recording/recorder';
-import {createRecorderState, type RunSetup} from '../../domain/recording/recorderState';
-import {MAX_RUN_DURATION_S, type RunMode} from '../../domain/runs/run';
-import type {Workout} from '../../domain/workouts/workout';
+import {createRecorderState} from '../../domain/recording/recorderState';
+import {MAX_RUN_DURATION_S} from '../../domain/runs/run';
 import type {Unsubscribe} from '../../utils/emitter';
 import {createTaskQueue} from '../../utils/taskQueue';
 import {selectIsCalibrating} from '../calibration/calibration.slice';
@@ -19,14 +18,8 @@ import {createCheckpointStore} from './checkpointStore';
 import {createLocationWatcher} from './locationWatcher';
 import {activeRunEnded, saveFailureChanged} from './recording.slice';
 import {createRunSession, getInstant, type RunSession} from './runSession';
+import {createRunSetup, type StartOptions} from './runSetup';
 import {saveRun} from './saveRun';
-
-export interface StartOptions {
-  mode: RunMode;
-  workout: Workout | null;
-  /** False for an outdoor run without the location permission, which is then pod-only. */
-  isLocationUsed: boolean;
-}
 
 export interface RecordingController {
   /** Restores an interrupted run at launch. Returns false if its checkpoint is unreadable. */
@@ -46,27 +39,6 @@ export interface RecordingController {
   discardRun(): Promise<void>;
   /** Looks for a fix ahead of an outdoor run and reports it as `gpsStatus`. */
   acquireLocation(): Unsubscribe;
-}
-
-function createRunSetup({services, getState}: CoreContext, options: StartOptions): RunSetup {
-  const {mode, workout, isLocationUsed} = options;
-  const {treadmillScale, isAutoPauseEnabled} = getState().settings;
-  return {
-    id: services.createUuid(),
-    mode,
-    startedAt: Math.round(services.clock.getWallTimeMs()),
-    utcOffsetMin: services.clock.getUtcOffsetMin(),
-    pods: selectPairedPods(getState()).map(({id, side, profile, calibrationFactor}) => ({
-      id,
-      side,
-      profile,
-      calibrationFactor,
-    })),
-    distanceScale: mode === 'treadmill' ? treadmillScale : 1,
-    workoutName: workout?.name ?? null,
-    isLocationUsed: mode === 'outdoor' && isLocationUsed,
-    isAutoPauseEnabled,
-  };
 }
 
 export function createRecordingController(

@@ -152,6 +152,20 @@ describe('with a full disk', () => {
   });
 });
 
+test('recording continues when a state listener throws', async () => {
+  const phone = await startScriptedRun([buildPodEvents()]);
+  phone.getCore().watchState(
+    state => state.recording.activeRun?.figures.distanceM,
+    () => {
+      throw new Error('Listener failed');
+    },
+  );
+
+  await phone.playUntil(100);
+
+  expect((await finishAndRead(phone)).run.distanceM).toBeCloseTo(400, 2);
+});
+
 describe('ending a run', () => {
   test('a double tap on Stop saves one run', async () => {
     const {getCore, playUntil} = await startScriptedRun([buildPodEvents()]);

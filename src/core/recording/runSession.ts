@@ -90,9 +90,10 @@ export function createRunSession(
   }
 
   function finishEvent() {
+    // First, so that an error in a subscriber or a cue cannot prevent it.
+    writeCheckpointIfDue();
     const activeRun = publishRun();
     cuePlayer.playCues(activeRun, state.clock.elapsedS < burstEndS);
-    writeCheckpointIfDue();
     if (activeRun.figures.durationS >= MAX_RUN_DURATION_S) {
       options.onDurationLimit();
     }

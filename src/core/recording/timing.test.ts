@@ -19,7 +19,7 @@ test.each([-3_600_000, 3_600_000])(
   },
 );
 
-test.each([-3_600_000, 240_000])(
+test.each([-3_600_000, 240_000, 3_600_000])(
   'setting the clock by %i ms while the app is dead keeps the duration',
   async offsetMs => {
     const clockChange = buildEvent(50, {type: 'clockChange', offsetMs});
@@ -32,6 +32,16 @@ test.each([-3_600_000, 240_000])(
     expect(run.distanceM).toBeCloseTo(400, 0);
   },
 );
+
+test('setting the clock back while the app is dead keeps the duration with an RSC pod', async () => {
+  const clockChange = buildEvent(50, {type: 'clockChange', offsetMs: -3_600_000});
+
+  const {run} = await replayTrace(
+    buildTrace([buildPodEvents({profile: 'rsc'}), buildKill(40.5, 60.5), clockChange]),
+  );
+
+  expect(run.durationS).toBeCloseTo(100, 1);
+});
 
 test('device sleep that the pod confirms counts as running time', async () => {
   const phone = await startScriptedRun([buildPodEvents(), buildDropout('single', 30.5, 70.5)]);
@@ -57,6 +67,16 @@ test('late packets are dated by their uptime', async () => {
     ...new Array(40).fill(170),
     160,
   ]);
+});
+
+test('a backlog that drains slowly after a reconnection is dated by its uptime', async () => {
+  const getArrivalS = timeS => (timeS > 20 ? Math.max(timeS, 60 + (timeS - 20) / 10) : timeS);
+
+  const {samples} = await replayTrace(
+    buildTrace([buildPodEvents({getArrivalS}), buildDropout('single', 20.5, 59)]),
+  );
+
+  expect([...samples.pods[0].contactMs]).toEqual(new Array(100).fill(240));
 });
 
 test('a run is finished and saved at 48 hours', async () => {

@@ -1,4 +1,4 @@
-import {MAX_PACKET_INTERVAL_S} from './limits';
+import {MAX_PACKET_INTERVAL_S, MAX_SPEED_MPS} from './limits';
 import type {Movement} from './podOdometer';
 
 /** Run time from `startS` to `endS`. */
@@ -35,6 +35,8 @@ export interface DistanceMerger {
   uncoveredRanges: TimeRange[];
   /** How far each pod has covered the run. */
   podEndsS: number[];
+  /** The end of each pod's latest range that was neither a dropout nor impossibly fast. */
+  podMeasuredEndsS: number[];
   /** Includes pending ranges, and never decreases. */
   progress: Progress;
 }
@@ -45,6 +47,7 @@ export function createDistanceMerger(podCount: number): DistanceMerger {
     pendingRanges: [],
     uncoveredRanges: [],
     podEndsS: new Array<number>(podCount).fill(0),
+    podMeasuredEndsS: new Array<number>(podCount).fill(0),
     progress: {timeS: 0, distanceM: 0},
   };
 }
@@ -109,6 +112,19 @@ function fillUncoveredRanges(merger: DistanceMerger, range: SpeedRange): SpeedRa
   return filledRanges;
 }
 
+/**
+ * When a pod returns with a burst that cannot be dated, its packets fall into one instant. Their
+ * distance belongs to the time before, and is a duplicate if another pod measured that time.
+ */
+function isDuplicateRange({podMeasuredEndsS}: DistanceMerger, podIndex: number, range: PodRange) {
+  const isRecent = (endS = 0) => range.startS - endS <= MAX_PACKET_INTERVAL_S;
+  return (
+    range.speedMps > MAX_SPEED_MPS &&
+    !isRecent(podMeasuredEndsS[podIndex]) &&
+    podMeasuredEndsS.some(isRecent)
+  );
+}
+
 /** Adds a pod's calibrated movement, in run time. Returns the ranges that became final. */
 export function mergeMovement(merger: DistanceMerger, podIndex: number, movement: Movement) {
   const {startS, endS} = movement;
@@ -118,6 +134,12 @@ export function mergeMovement(merger: DistanceMerger, podIndex: number, movement
     speedMps: movement.distanceM / (endS - startS),
     isRecovered: endS - startS > MAX_PACKET_INTERVAL_S,
   };
+  if (isDuplicateRange(merger, podIndex, range)) {
+    return [];
+  }
+  if (!range.isRecovered && range.speedMps <= MAX_SPEED_MPS) {
+    merger.podMeasuredEndsS[podIndex] = endS;
+  }
   const filledRanges = fillUncoveredRanges(merger, range);
   if (endS > merger.final.timeS) {
     merger.pendingRanges.push(range);

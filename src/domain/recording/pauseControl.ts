@@ -1,10 +1,10 @@
 import {MIN_MOVING_SPEED_MPS} from '../gait/gaitFields';
 import {getCurrentStep} from './lapTracker';
 import {MAX_PACKET_INTERVAL_S} from './limits';
-import {getOpenPause, toRunTimeS, type PauseReason} from './pauses';
+import {getOpenPause, toRunTimeS, type PauseInterval, type PauseReason} from './pauses';
 import type {Movement} from './podOdometer';
 import type {RecorderState} from './recorderState';
-import {commitClock, restoreClock, type Instant} from './runClock';
+import {commitClock, matchesMonotonicTime, restoreClock, type Instant} from './runClock';
 
 const AUTO_PAUSE_DELAY_S = 2;
 /** After a longer absence the runner may have gone home, so the run waits for their answer. */
@@ -40,14 +40,36 @@ export function cancelRecoveryPause(state: RecorderState) {
   }
 }
 
+/** Continues the run if `podTimeS` shows that only a wall clock change made the gap look long. */
+export function reviewRecoveryPause(state: RecorderState, podTimeS: number) {
+  const pause = getOpenPause(state.pauses);
+  const isGapShort = pause !== null && podTimeS - pause.startS <= MAX_RECOVERY_GAP_S;
+  if (isGapShort && matchesMonotonicTime(state.clock, podTimeS)) {
+    cancelRecoveryPause(state);
+  }
+}
+
 /** Continues from a checkpoint in a new process. */
 export function recoverRecording(state: RecorderState, now: Instant) {
   const checkpointS = state.clock.elapsedS;
   const gapS = restoreClock(state.clock, now);
   state.standingSinceS = null;
-  if (gapS > MAX_RECOVERY_GAP_S && !getOpenPause(state.pauses)) {
-    openPause(state, 'recovery', checkpointS);
+  if (gapS <= MAX_RECOVERY_GAP_S) {
+    return;
   }
+  const pause = getOpenPause(state.pauses);
+  if (!pause) {
+    openPause(state, 'recovery', checkpointS);
+  } else if (pause.reason === 'auto') {
+    // The next step would otherwise resume the run and add everything walked since.
+    pause.reason = 'recovery';
+  }
+}
+
+/** A dropout that began in `pause` can hold running even if it ends with the runner standing. */
+function getDropoutSpeedMps({startS, endS, distanceM}: Movement, pause: PauseInterval | null) {
+  const isDropoutInPause = pause && startS >= pause.startS && endS - startS > MAX_PACKET_INTERVAL_S;
+  return isDropoutInPause ? distanceM / (endS - startS) : 0;
 }
 
 /**
@@ -57,10 +79,11 @@ export function recoverRecording(state: RecorderState, now: Instant) {
 export function applyAutoPause(
   state: RecorderState,
   movement: Movement,
-  speedMps: number,
+  endSpeedMps: number,
   packetAgeS: number,
 ) {
   const pause = getOpenPause(state.pauses);
+  const speedMps = Math.max(endSpeedMps, getDropoutSpeedMps(movement, pause));
   if (speedMps >= MIN_MOVING_SPEED_MPS) {
     state.standingSinceS = null;
     if (pause?.reason !== 'auto') {

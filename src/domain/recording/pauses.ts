@@ -20,7 +20,7 @@ export function getOpenPause(pauses: PauseInterval[]) {
 }
 
 /** Searches from the newest pause, so a recent time takes constant time. */
-function findLatestPause(pauses: PauseInterval[], elapsedS: number) {
+export function findLatestPause(pauses: PauseInterval[], elapsedS: number) {
   for (let index = pauses.length - 1; index >= 0; index--) {
     const pause = pauses[index];
     if (pause && pause.startS < elapsedS) {
@@ -50,7 +50,7 @@ export function listClosedPauses(pauses: PauseInterval[]): Pause[] {
 export function excludePauses(
   pauses: PauseInterval[],
   movement: Movement,
-  lastMovingSpeedMps: number,
+  lastMovingSpeedMps: number | null,
 ): Movement | null {
   const startS = toRunTimeS(pauses, movement.startS);
   const endS = toRunTimeS(pauses, movement.endS);
@@ -60,12 +60,20 @@ export function excludePauses(
   const durationS = movement.endS - movement.startS;
   const latestPause = findLatestPause(pauses, movement.endS);
   const hasPause = latestPause !== null && (latestPause.endS ?? Infinity) > movement.startS;
-  const isPauseInDropout = hasPause && durationS > MAX_PACKET_INTERVAL_S;
-  const isStartInDropout = movement.startS < -MAX_PACKET_INTERVAL_S;
   // The counter does not say how much of a dropout's distance was covered outside the run.
-  const distanceM =
-    isPauseInDropout || isStartInDropout
-      ? Math.min(movement.distanceM, (endS - startS) * lastMovingSpeedMps)
-      : (movement.distanceM * (endS - startS)) / durationS;
-  return {startS, endS, distanceM};
+  const proratedM = (movement.distanceM * (endS - startS)) / durationS;
+  const atLastSpeedM =
+    lastMovingSpeedMps === null
+      ? proratedM
+      : Math.min(movement.distanceM, (endS - startS) * lastMovingSpeedMps);
+  if (hasPause && durationS > MAX_PACKET_INTERVAL_S) {
+    return {startS, endS, distanceM: atLastSpeedM};
+  }
+  // The last speed before Start may be a walk's, which would understate the run.
+  const isStartInDropout = movement.startS < -MAX_PACKET_INTERVAL_S;
+  return {
+    startS,
+    endS,
+    distanceM: isStartInDropout ? Math.max(proratedM, atLastSpeedM) : proratedM,
+  };
 }

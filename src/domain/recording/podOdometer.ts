@@ -12,8 +12,6 @@ const MAX_REPEAT_AGE_S = 30;
 const MAX_CLOCK_DRIFT = 0.0005;
 /** Keeps packet times strictly increasing, so that no distance falls into an empty interval. */
 const MIN_PACKET_INTERVAL_S = 0.001;
-/** Packets that arrive closer together than this were queued. */
-const BURST_INTERVAL_S = 0.05;
 const TYPICAL_RSC_INTERVAL_S = 1;
 const MAX_PROMPT_DELAY_S = 1;
 
@@ -27,7 +25,7 @@ export interface PodOdometer {
   counterM: number | null;
   speedMps: number;
   lastMovingSpeedMps: number | null;
-  /** False from a new connection until a packet confirms how uptime relates to the clock. */
+  /** False from a new connection or a reboot until a packet confirms how uptime relates to the clock. */
   isUptimeConfirmed: boolean;
 }
 
@@ -45,7 +43,7 @@ export interface OdometerStep {
 }
 
 /** Negative if the uptime went back, and null for the RSC profile. Allows for wrap-around. */
-export function getUptimeIntervalS(previous: PodOdometer, {uptimeMs}: PodReading) {
+function getUptimeIntervalS(previous: PodOdometer, {uptimeMs}: PodReading) {
   if (uptimeMs === null || previous.uptimeMs === null) {
     return null;
   }
@@ -76,16 +74,33 @@ export function hasRebooted(previous: PodOdometer, reading: PodReading, arrivalS
   return isBootInGap && (hasUptimeRestarted || hasCounterRestarted);
 }
 
-/** RSC packets have no timestamp, so a queued one is dated by the distance that it adds. */
-function estimateRscTimeS(previous: PodOdometer, reading: PodReading, arrivalS: number) {
-  const arrivalIntervalS = arrivalS - previous.arrivalS;
-  if (arrivalIntervalS >= BURST_INTERVAL_S && arrivalIntervalS <= MAX_PACKET_INTERVAL_S) {
-    return arrivalS;
-  }
+/** The packet's time by the pod's clock alone; null for RSC and after a reboot. */
+export function getPodTimeS(previous: PodOdometer, reading: PodReading, arrivalS: number) {
+  const uptimeIntervalS = getUptimeIntervalS(previous, reading) ?? 0;
+  const isUptimeContinuous = uptimeIntervalS > 0 && !hasRebooted(previous, reading, arrivalS);
+  return isUptimeContinuous ? previous.timeS + uptimeIntervalS : null;
+}
+
+/** True for a packet that arrives much sooner after the previous one than it was measured. */
+function isQueued(previous: PodOdometer, intervalS: number, arrivalS: number) {
+  return arrivalS - previous.arrivalS < intervalS / 2;
+}
+
+/** Dates a packet that uptime cannot date. `intervalS` is the time that its distance took. */
+function estimateTimeByIntervalS(previous: PodOdometer, intervalS: number, arrivalS: number) {
+  // After a silence, a burst starts with one packet's distance, and a dropout ends with all of it.
+  const isBurstStart =
+    arrivalS - previous.arrivalS > MAX_PACKET_INTERVAL_S && intervalS <= MAX_PACKET_INTERVAL_S;
+  return isBurstStart || isQueued(previous, intervalS, arrivalS)
+    ? previous.timeS + intervalS
+    : arrivalS;
+}
+
+function estimateRscIntervalS(previous: PodOdometer, reading: PodReading) {
   const changeM = getCounterChangeM(previous, reading) ?? 0;
   const speedMps = reading.speedMps ?? 0;
   const isMoving = changeM > 0 && speedMps >= MIN_MOVING_SPEED_MPS;
-  return previous.timeS + (isMoving ? changeM / speedMps : TYPICAL_RSC_INTERVAL_S);
+  return isMoving ? changeM / speedMps : TYPICAL_RSC_INTERVAL_S;
 }
 
 /** The caller limits the result to `arrivalS`, so the least delayed packet sets the relation. */
@@ -96,12 +111,16 @@ function estimateTimeS(
   isFirstOfConnection: boolean,
 ) {
   const uptimeIntervalS = getUptimeIntervalS(previous, reading);
-  if (uptimeIntervalS === null) {
-    return isFirstOfConnection ? arrivalS : estimateRscTimeS(previous, reading, arrivalS);
+  if (uptimeIntervalS === null || hasRebooted(previous, reading, arrivalS)) {
+    const intervalS =
+      reading.uptimeMs === null ? estimateRscIntervalS(previous, reading) : reading.uptimeMs / 1000;
+    return isFirstOfConnection ? arrivalS : estimateTimeByIntervalS(previous, intervalS, arrivalS);
   }
-  // A connection that starts late and does not catch up in a burst follows an unnoticed reboot.
-  const isQueued = arrivalS - previous.arrivalS < BURST_INTERVAL_S;
-  const isRelationLost = !previous.isUptimeConfirmed && !isFirstOfConnection && !isQueued;
+  if (isQueued(previous, uptimeIntervalS, arrivalS)) {
+    return previous.timeS + uptimeIntervalS;
+  }
+  // A connection that starts late and does not catch up follows an unnoticed reboot.
+  const isRelationLost = !previous.isUptimeConfirmed && !isFirstOfConnection;
   return uptimeIntervalS < 0 || isRelationLost
     ? arrivalS
     : previous.timeS + uptimeIntervalS * (1 + MAX_CLOCK_DRIFT);
@@ -166,18 +185,15 @@ export function advanceOdometer(
   if (!isReboot && !isFirstOfConnection && isRepeatedPacket(previous, reading)) {
     return null;
   }
-  const estimatedTimeS = isReboot
-    ? arrivalS
-    : estimateTimeS(previous, reading, arrivalS, isFirstOfConnection);
+  const estimatedTimeS = estimateTimeS(previous, reading, arrivalS, isFirstOfConnection);
   const timeS = Math.max(
     previous.timeS + MIN_PACKET_INTERVAL_S,
     Math.min(estimatedTimeS, arrivalS),
   );
-  if (isReboot) {
-    return {odometer: {...odometer, timeS}, movement: measureSinceBoot(previous, reading, timeS)};
-  }
-  const {movement, counterM} = measureCounter(previous, reading, timeS);
-  const isUptimeConfirmed =
-    (previous.isUptimeConfirmed && !isFirstOfConnection) || arrivalS - timeS <= MAX_PROMPT_DELAY_S;
+  const {movement, counterM} = isReboot
+    ? {movement: measureSinceBoot(previous, reading, timeS), counterM: reading.totalDistanceM}
+    : measureCounter(previous, reading, timeS);
+  const isRelationKept = previous.isUptimeConfirmed && !isFirstOfConnection && !isReboot;
+  const isUptimeConfirmed = isRelationKept || arrivalS - timeS <= MAX_PROMPT_DELAY_S;
   return {odometer: {...odometer, timeS, counterM, isUptimeConfirmed}, movement};
 }

@@ -24,7 +24,9 @@ export function createRecentReadings(pods: RunPod[]) {
   const windows: TimedValues[][] = pods.map(() => []);
 
   function addValues(podIndex: number, timeS: number, values: GaitValues) {
-    const recentValues = windows[podIndex]?.filter(entry => timeS - entry.timeS < WINDOW_S) ?? [];
+    // Entries can be later than `timeS` after the run clock was rewound.
+    const recentValues =
+      windows[podIndex]?.filter(entry => Math.abs(timeS - entry.timeS) < WINDOW_S) ?? [];
     windows[podIndex] = [...recentValues, {timeS, values}];
   }
 
@@ -77,3 +79,5 @@ export function createRecentReadings(pods: RunPod[]) {
 
   return {addValues, getLatestValue, getLiveReadings};
 }
+
+export type RecentReadings = ReturnType<typeof createRecentReadings>;

@@ -1,36 +1,20 @@
-import {mapGaitFields, type GaitValues} from '../gait/gaitFields';
-import type {PodReading, PodReadingEvent} from '../pods/pod';
 import type {LocationFix} from '../route/locationFix';
 import {MAX_RUN_DURATION_S} from '../runs/run';
-import type {Samples} from '../samples/samples';
+import type {RoutePoint, Samples} from '../samples/samples';
 import {getAveragePace} from '../summary/formulas';
 import {finalizeDistance, mergeMovement, type Progress} from './distanceMerger';
 import {advanceLaps, endLap, getLapFigures, getStepProgress} from './lapTracker';
 import {MAX_PACKET_INTERVAL_S} from './limits';
 import type {LiveFigures} from './liveFigures';
 import {createLiveRoute} from './liveRoute';
-import {applyAutoPause} from './pauseControl';
-import {excludePauses, getOpenPause, toRunTimeS} from './pauses';
-import {
-  advanceOdometer,
-  getUptimeIntervalS,
-  hasRebooted,
-  type Movement,
-  type OdometerStep,
-} from './podOdometer';
+import {createPacketRecorder} from './packetRecorder';
+import {getOpenPause, toRunTimeS} from './pauses';
+import type {Movement} from './podOdometer';
 import {createRecentReadings} from './recentReadings';
-import type {PodTrack, RecorderState} from './recorderState';
-import {recordFix} from './routeRecorder';
-import {advanceClock, commitClock, correctClock, type Instant} from './runClock';
+import type {RecorderState} from './recorderState';
+import {finishRoute, recordFix} from './routeRecorder';
+import {advanceClock, commitClock, type Instant} from './runClock';
 import {createSampleBuffer} from './sampleBuffer';
-
-function calibrateReading(reading: PodReading, factor: number): GaitValues {
-  const values = mapGaitFields(field => reading[field]);
-  values.speedMps &&= values.speedMps * factor;
-  values.strideM &&= values.strideM * factor;
-  values.cadenceSpm ||= null;
-  return values;
-}
 
 /**
  * Turns a run's events into samples and live figures. It has no timer and does no I/O, and an
@@ -67,6 +51,7 @@ export function createRecorder(state: RecorderState, storedSamples?: Samples) {
     updateLaps(getProgress());
   }
 
+  /** `movement` is uncalibrated, and in run time. */
   function addRunMovement(podIndex: number, {startS, endS, distanceM}: Movement) {
     const limitedEndS = Math.min(endS, MAX_RUN_DURATION_S);
     if (limitedEndS <= startS) {
@@ -80,89 +65,15 @@ export function createRecorder(state: RecorderState, storedSamples?: Samples) {
     updateLaps(previousProgress);
   }
 
-  function correctClockByUptime({odometer}: PodTrack, reading: PodReading) {
-    if (odometer && !hasRebooted(odometer, reading, clock.elapsedS)) {
-      const uptimeIntervalS = getUptimeIntervalS(odometer, reading) ?? 0;
-      if (uptimeIntervalS > 0) {
-        correctClock(clock, odometer.timeS + uptimeIntervalS);
-      }
-    }
+  function addRoutePoint(point: RoutePoint) {
+    samples.addRoutePoint(point);
+    liveRoute.addPoint(point);
     commitClock(clock);
   }
 
-  /** A pod's first packet of the run stands for the moments since Start, if it came promptly. */
-  function getFirstMovement({odometer: {timeS, speedMps}}: OdometerStep): Movement {
-    const startS = timeS <= MAX_PACKET_INTERVAL_S ? 0 : timeS;
-    return {startS, endS: timeS, distanceM: speedMps * (timeS - startS)};
-  }
-
-  function addSample(podIndex: number, previousTimeS: number, timeS: number, values: GaitValues) {
-    const isAfterDropout = timeS - previousTimeS > MAX_PACKET_INTERVAL_S;
-    const startS = toRunTimeS(pauses, isAfterDropout ? timeS - 1 : previousTimeS);
-    const endS = toRunTimeS(pauses, timeS);
-    if (endS > startS && endS <= MAX_RUN_DURATION_S) {
-      samples.addValues(podIndex, {startS, endS}, values);
-    }
-  }
-
-  /** Returns how long ago the packet was measured, in seconds. */
-  function addReading({podId, reading, isFirstOfConnection}: PodReadingEvent): number {
-    const podIndex = setup.pods.findIndex(pod => pod.id === podId);
-    const [pod, track] = [setup.pods[podIndex], state.podTracks[podIndex]];
-    if (!pod || !track) {
-      return 0;
-    }
-    track.isNewConnection ||= isFirstOfConnection;
-    const values = calibrateReading(reading, pod.calibrationFactor);
-    // The counter keeps the gap's distance until the runner has said whether it counts.
-    if (getOpenPause(pauses)?.reason === 'recovery') {
-      recentReadings.addValues(podIndex, clock.elapsedS, values);
-      return 0;
-    }
-    correctClockByUptime(track, reading);
-    const previous = track.odometer;
-    const step = advanceOdometer(previous, reading, clock.elapsedS, track.isNewConnection);
-    if (!step) {
-      return 0;
-    }
-    const {timeS, speedMps} = step.odometer;
-    const ageS = clock.elapsedS - timeS;
-    track.odometer = step.odometer;
-    track.isNewConnection = false;
-    recentReadings.addValues(podIndex, timeS, values);
-
-    let movement = step.movement ?? getFirstMovement(step);
-    if (setup.isAutoPauseEnabled) {
-      const bothFeetSpeedMps = recentReadings.getLatestValue('speedMps', timeS) ?? 0;
-      movement = applyAutoPause(state, movement, bothFeetSpeedMps, ageS);
-    }
-    const runMovement = excludePauses(pauses, movement, previous?.lastMovingSpeedMps ?? speedMps);
-    if (runMovement) {
-      addRunMovement(podIndex, runMovement);
-    }
-    addSample(podIndex, previous?.timeS ?? 0, timeS, values);
-    return ageS;
-  }
-
-  /** Gives a pod's last packet before Start, from whose counter value the run is measured. */
-  function addBaseline({podId, reading}: PodReadingEvent, ageS: number) {
-    const podIndex = setup.pods.findIndex(pod => pod.id === podId);
-    const pod = setup.pods[podIndex];
-    const odometer = advanceOdometer(null, reading, -ageS, true)?.odometer ?? null;
-    if (pod) {
-      state.podTracks[podIndex] = {odometer, isNewConnection: false};
-      recentReadings.addValues(podIndex, -ageS, calibrateReading(reading, pod.calibrationFactor));
-    }
-  }
-
   function addFix(fix: LocationFix) {
-    if (getOpenPause(pauses) || getDurationS() >= MAX_RUN_DURATION_S) {
-      return;
-    }
-    for (const point of recordFix(state.route, pauses, {...fix, elapsedS: clock.elapsedS})) {
-      samples.addRoutePoint(point);
-      liveRoute.addPoint(point);
-      commitClock(clock);
+    if (!getOpenPause(pauses) && getDurationS() < MAX_RUN_DURATION_S) {
+      recordFix(state.route, pauses, {...fix, elapsedS: clock.elapsedS}).forEach(addRoutePoint);
     }
   }
 
@@ -174,7 +85,8 @@ export function createRecorder(state: RecorderState, storedSamples?: Samples) {
 
   /** The moments between a pod's last packet and Stop count at that packet's speed. */
   function stopRecording() {
-    const durationS = getDurationS();
+    // Rounded, so that a floating-point error does not add an empty second to the samples.
+    const durationS = Math.round(getDurationS() * 1000) / 1000;
     state.podTracks.forEach(({odometer}, podIndex) => {
       const startS = distance.podEndsS[podIndex] ?? 0;
       if (odometer && durationS - startS <= MAX_PACKET_INTERVAL_S) {
@@ -183,6 +95,7 @@ export function createRecorder(state: RecorderState, storedSamples?: Samples) {
       }
     });
     finalizeDistance(distance, durationS).forEach(samples.addDistance);
+    finishRoute(state.route, pauses).forEach(addRoutePoint);
     samples.extendTo(durationS);
     state.finalDurationS = durationS;
   }
@@ -209,8 +122,7 @@ export function createRecorder(state: RecorderState, storedSamples?: Samples) {
     state,
     samples,
     advanceTime,
-    addBaseline,
-    addReading,
+    ...createPacketRecorder(state, {samples, recentReadings, addRunMovement}),
     addFix,
     markLap,
     stopRecording,

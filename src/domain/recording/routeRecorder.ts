@@ -1,6 +1,13 @@
-import {createRouteFilter, filterFix, type RouteFilter, type TimedFix} from '../route/routeFilter';
+import {
+  createRouteFilter,
+  filterFix,
+  flushFilter,
+  type ConfirmedFixes,
+  type RouteFilter,
+  type TimedFix,
+} from '../route/routeFilter';
 import type {RoutePoint} from '../samples/samples';
-import {toRunTimeS, type PauseInterval} from './pauses';
+import {findLatestPause, toRunTimeS, type PauseInterval} from './pauses';
 
 export interface RouteRecorder {
   filter: RouteFilter;
@@ -11,10 +18,12 @@ export function createRouteRecorder(): RouteRecorder {
   return {filter: createRouteFilter(), lastPoint: null};
 }
 
-/** Returns the route points that `fix` adds: at most one per second, with a break at a pause. */
-export function recordFix(recorder: RouteRecorder, pauses: PauseInterval[], fix: TimedFix) {
-  const {fixes, isConnected} = filterFix(recorder.filter, fix);
-  const lastPauseStartS = pauses[pauses.length - 1]?.startS ?? -Infinity;
+/** Keeps at most one point per second, and breaks the line at a pause. */
+function addPoints(
+  recorder: RouteRecorder,
+  pauses: PauseInterval[],
+  {fixes, isConnected}: ConfirmedFixes,
+) {
   const points: RoutePoint[] = [];
   for (const {elapsedS, lat, lon, accuracyM} of fixes) {
     const {lastPoint} = recorder;
@@ -22,11 +31,21 @@ export function recordFix(recorder: RouteRecorder, pauses: PauseInterval[], fix:
     if (lastPoint && tS <= lastPoint.tS) {
       continue;
     }
-    const isAfterPause =
-      !!lastPoint && lastPoint.elapsedS <= lastPauseStartS && lastPauseStartS < elapsedS;
+    const pauseStartS = findLatestPause(pauses, elapsedS)?.startS ?? -Infinity;
+    const isAfterPause = !!lastPoint && lastPoint.elapsedS <= pauseStartS;
     const isSegmentStart = isAfterPause || (!isConnected && points.length === 0);
     points.push({tS, lat, lon, accuracyM, isSegmentStart});
     recorder.lastPoint = {tS, elapsedS};
   }
   return points;
+}
+
+/** Returns the route points that `fix` adds. */
+export function recordFix(recorder: RouteRecorder, pauses: PauseInterval[], fix: TimedFix) {
+  return addPoints(recorder, pauses, filterFix(recorder.filter, fix));
+}
+
+/** Returns the route points that Stop adds. */
+export function finishRoute(recorder: RouteRecorder, pauses: PauseInterval[]) {
+  return addPoints(recorder, pauses, flushFilter(recorder.filter));
 }

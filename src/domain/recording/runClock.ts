@@ -20,6 +20,7 @@ export interface Instant {
 export interface RunClock {
   elapsedS: number;
   instant: Instant;
+  /** How far a pod's uptime may move `elapsedS` forward and back. */
   maxAdvanceS: number;
   maxRewindS: number;
   /** Monotonic time; null until a packet follows the latest disagreement. */
@@ -41,15 +42,24 @@ export function advanceClock(clock: RunClock, instant: Instant) {
   }
 }
 
-/** Continues in a new process, where only the wall clock spans the gap. Returns the gap. */
+/**
+ * Continues in a new process, and returns the gap. The monotonic clock may have slept or restarted,
+ * so it gives only the gap's minimum; the wall clock proposes the rest.
+ */
 export function restoreClock(clock: RunClock, instant: Instant) {
-  const gapS = Math.max(0, (instant.wallMs - clock.instant.wallMs) / 1000);
+  const minGapS = Math.max(0, (instant.monotonicMs - clock.instant.monotonicMs) / 1000);
+  const gapS = Math.max(minGapS, (instant.wallMs - clock.instant.wallMs) / 1000);
   clock.elapsedS += gapS;
   clock.instant = instant;
   clock.maxAdvanceS = MAX_RUN_DURATION_S;
-  clock.maxRewindS = gapS;
+  clock.maxRewindS += gapS - minGapS;
   clock.correctionEndMs = null;
   return gapS;
+}
+
+/** True if a pod's uptime agrees with the monotonic clock alone: then the wall clock was set. */
+export function matchesMonotonicTime(clock: RunClock, podTimeS: number) {
+  return Math.abs(clock.elapsedS - clock.maxRewindS - podTimeS) <= MIN_REWIND_S;
 }
 
 /** Forbids a rewind, because something has been recorded at the current time. */

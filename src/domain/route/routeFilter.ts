@@ -6,6 +6,9 @@ import type {LocationFix} from './locationFix';
 const STARTING_FIX_COUNT = 3;
 /** Fixes that must agree with each other, against the route, before the route moves to them. */
 const RELOCATING_FIX_COUNT = 20;
+/** After a longer interval even an outlier is within reach, so the next fix has to agree. */
+const MAX_FIX_INTERVAL_S = 5;
+const AFTER_GAP_FIX_COUNT = 2;
 
 export interface TimedFix extends LocationFix {
   /** Seconds since Start, pauses included. */
@@ -14,9 +17,17 @@ export interface TimedFix extends LocationFix {
 
 export interface RouteFilter {
   lastFix: TimedFix | null;
-  /** Fixes that agree with each other but not with `lastFix`. */
+  /** Fixes that agree with each other and are not confirmed yet. */
   candidates: TimedFix[];
 }
+
+export interface ConfirmedFixes {
+  fixes: TimedFix[];
+  /** False if the line breaks before `fixes`. */
+  isConnected: boolean;
+}
+
+const NO_FIXES: ConfirmedFixes = {fixes: [], isConnected: false};
 
 export function createRouteFilter(): RouteFilter {
   return {lastFix: null, candidates: []};
@@ -28,25 +39,55 @@ function isReachable(from: TimedFix, to: TimedFix) {
   return getDistanceM(from, to) <= maxDistanceM;
 }
 
-/** Returns the fixes that `fix` confirms, and whether they continue the previous ones. */
-export function filterFix(filter: RouteFilter, fix: TimedFix) {
-  if (filter.lastFix && isReachable(filter.lastFix, fix)) {
-    filter.lastFix = fix;
-    filter.candidates = [];
-    return {fixes: [fix], isConnected: true};
+/** True if the route can reach the candidates, which then lack only a following fix. */
+function areCandidatesConnected({lastFix, candidates: [firstCandidate]}: RouteFilter) {
+  return !!lastFix && !!firstCandidate && isReachable(lastFix, firstCandidate);
+}
+
+/** In time the route can reach a cluster of outliers too, so a fix joins the nearer of the two. */
+function continuesCandidates(filter: RouteFilter, fix: TimedFix) {
+  const {lastFix, candidates} = filter;
+  const lastCandidate = candidates[candidates.length - 1];
+  if (!lastCandidate || !isReachable(lastCandidate, fix)) {
+    return false;
   }
-  const lastCandidate = filter.candidates[filter.candidates.length - 1];
-  // A cached fix can be delivered repeatedly, and does not confirm itself.
-  if (lastCandidate?.lat === fix.lat && lastCandidate.lon === fix.lon) {
-    return {fixes: [], isConnected: false};
+  return (
+    !lastFix ||
+    areCandidatesConnected(filter) ||
+    getDistanceM(lastCandidate, fix) < getDistanceM(lastFix, fix)
+  );
+}
+
+function getRequiredFixCount(filter: RouteFilter, fix: TimedFix) {
+  if (!filter.lastFix) {
+    return STARTING_FIX_COUNT;
   }
-  const fixes =
-    lastCandidate && isReachable(lastCandidate, fix) ? [...filter.candidates, fix] : [fix];
-  if (fixes.length < (filter.lastFix ? RELOCATING_FIX_COUNT : STARTING_FIX_COUNT)) {
-    filter.candidates = fixes;
-    return {fixes: [], isConnected: false};
+  if (!areCandidatesConnected(filter)) {
+    return RELOCATING_FIX_COUNT;
   }
-  filter.lastFix = fix;
+  return fix.elapsedS - filter.lastFix.elapsedS > MAX_FIX_INTERVAL_S ? AFTER_GAP_FIX_COUNT : 1;
+}
+
+function takeCandidates(filter: RouteFilter): ConfirmedFixes {
+  const fixes = filter.candidates;
+  const isConnected = areCandidatesConnected(filter);
+  filter.lastFix = fixes[fixes.length - 1] ?? filter.lastFix;
   filter.candidates = [];
-  return {fixes, isConnected: false};
+  return {fixes, isConnected};
+}
+
+/** Returns the fixes that `fix` confirms, itself included. */
+export function filterFix(filter: RouteFilter, fix: TimedFix): ConfirmedFixes {
+  // A cached fix can be delivered repeatedly, and does not confirm itself.
+  const earlierFixes = continuesCandidates(filter, fix)
+    ? filter.candidates.filter(({lat, lon}) => lat !== fix.lat || lon !== fix.lon)
+    : [];
+  filter.candidates = [...earlierFixes, fix];
+  const isConfirmed = filter.candidates.length >= getRequiredFixCount(filter, fix);
+  return isConfirmed ? takeCandidates(filter) : NO_FIXES;
+}
+
+/** At Stop no fix follows, so a candidate that the route can reach is accepted. */
+export function flushFilter(filter: RouteFilter): ConfirmedFixes {
+  return areCandidatesConnected(filter) ? takeCandidates(filter) : NO_FIXES;
 }
