@@ -11,7 +11,7 @@ function getRunsRef(userId: string) {
 }
 
 function getRunRow({page}: AppDriver, syncLabel: string) {
-  return page.getByRole('button', {name: new RegExp(`/km, ${syncLabel}$`)});
+  return page.getByRole('button', {name: new RegExp(`, ${syncLabel}$`)});
 }
 
 async function addSyncedRun(app: AppDriver) {
