@@ -4,20 +4,19 @@ import {concatBytes} from '../../utils/concatBytes';
 const DEFLATE_METHOD = 8;
 
 /**
- * fflate's `Zip` keeps every entry until the archive ends, and its `ZipDeflate` keeps about 200 KB
- * of compressor state. This entry releases that state after its last bytes.
+ * fflate's `ZipDeflate` collects an entry's first 96 KB and then compresses them in one long call.
+ * This entry compresses each input when it arrives.
  */
 class DeflatedEntry extends ZipPassThrough {
   override compression = DEFLATE_METHOD;
-  private compressor: Deflate | null = null;
+  private compressor = new Deflate({level: 1}, (output, isFinal) =>
+    this.ondata(null, output, isFinal),
+  );
 
   protected override process(bytes: Uint8Array, isFinal: boolean) {
-    this.compressor ??= new Deflate({level: 1}, (output, isLast) =>
-      this.ondata(null, output, isLast),
-    );
     this.compressor.push(bytes, isFinal);
-    if (isFinal) {
-      this.compressor = null;
+    if (!isFinal) {
+      this.compressor.flush();
     }
   }
 }

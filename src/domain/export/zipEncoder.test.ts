@@ -1,0 +1,26 @@
+import fc from 'fast-check';
+import {unzipSync} from 'fflate';
+import {concatBytes} from '../../utils/concatBytes';
+import {createZipEncoder} from './zipEncoder';
+
+const slices = fc
+  .tuple(
+    fc.integer({min: 1, max: 40_000}),
+    fc.uint8Array({minLength: 1, maxLength: 500, size: 'max'}),
+  )
+  .map(([byteCount, pattern]) => Buffer.alloc(byteCount, pattern));
+
+test('an entry that is written in slices of any size unpacks to the same bytes', () => {
+  fc.assert(
+    fc.property(fc.array(slices, {maxLength: 16, size: 'max'}), inputs => {
+      const zip = createZipEncoder();
+      const entry = zip.startEntry('run.fit');
+      const parts = inputs.map(bytes => entry.encodeBytes(bytes));
+
+      const archive = concatBytes([...parts, entry.encodeEnd(), zip.encodeDirectory()]);
+
+      expect(Buffer.concat(inputs).equals(unzipSync(archive)['run.fit'])).toBe(true);
+    }),
+    {numRuns: 40},
+  );
+});
