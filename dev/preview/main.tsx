@@ -2,6 +2,7 @@ import {createRoot} from 'react-dom/client';
 import {App} from '../../src/App';
 import type {Core} from '../../src/core/core';
 import {createPreview} from './createPreview';
+import {emulateFontScale} from './emulateFontScale';
 import type {PreviewClock} from './previewClock';
 
 /** Lets React render once after a jump of the clock, not after each of its thousands of packets. */
@@ -21,6 +22,10 @@ function deferRenderingDuringJumps(core: Core, clock: PreviewClock): Core {
 }
 
 async function startApp() {
+  const fontScale = new URLSearchParams(location.search).get('fontScale');
+  if (fontScale) {
+    emulateFontScale(Number(fontScale));
+  }
   // A phone has its fonts before the first layout.
   await Promise.all([...document.fonts].map(font => font.load()));
   const preview = createPreview();

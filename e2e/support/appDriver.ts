@@ -17,7 +17,8 @@ export function createAppDriver(page: Page) {
 
   /** Opens a fresh install, on Welcome. */
   async function open() {
-    await page.goto('/app.html');
+    const fontScale = process.env.SCREENSHOT_FONT_SCALE;
+    await page.goto(fontScale ? `/app.html?fontScale=${fontScale}` : '/app.html');
     await waitForLaunch();
   }
 

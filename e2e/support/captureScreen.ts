@@ -5,7 +5,11 @@ import {PROJECT_DIRECTORY} from '../../dev/scripts/processes';
 import type {Units} from '../../src/domain/units';
 import type {AppDriver} from './appDriver';
 
-export const VIEWPORTS = {large: {width: 390, height: 844}, small: {width: 320, height: 568}};
+export const VIEWPORTS = {
+  small: {width: 320, height: 568},
+  large: {width: 390, height: 844},
+  extraLarge: {width: 430, height: 932},
+};
 type Size = keyof typeof VIEWPORTS;
 
 const MAX_FULL_HEIGHT_PX = 7500;
@@ -24,6 +28,11 @@ export interface CaptureOptions {
 function filterByVariable<Value extends string>(values: Value[], variableName: string) {
   const listed = values.filter(value => process.env[variableName]?.split(',').includes(value));
   return listed.length > 0 ? listed : values;
+}
+
+function getSize(page: Page) {
+  const sizes = Object.keys(VIEWPORTS) as Size[];
+  return sizes.find(size => VIEWPORTS[size].width === page.viewportSize()?.width) ?? 'large';
 }
 
 /** Layout callbacks and JavaScript-driven transitions expose no completion event. */
@@ -82,7 +91,9 @@ async function saveFullLength(page: Page, size: Size, filePath: string) {
 /** Writes screenshots/<name>-<size>-<units>[-full].png at the page's size, in each of the units. */
 export async function captureScreen(app: AppDriver, name: string, options: CaptureOptions = {}) {
   const {page} = app;
-  const size = page.viewportSize()?.width === VIEWPORTS.small.width ? 'small' : 'large';
+  const size = getSize(page);
+  const fontScale = process.env.SCREENSHOT_FONT_SCALE;
+  const variant = fontScale ? `${size}-text${fontScale}` : size;
   if (options.sizes && !options.sizes.includes(size)) {
     return;
   }
@@ -97,7 +108,7 @@ export async function captureScreen(app: AppDriver, name: string, options: Captu
   }
 
   for (const units of filterByVariable(options.units ?? ['km', 'mi'], 'SCREENSHOT_UNITS')) {
-    const pathPrefix = path.join(PROJECT_DIRECTORY, 'screenshots', `${name}-${size}-${units}`);
+    const pathPrefix = path.join(PROJECT_DIRECTORY, 'screenshots', `${name}-${variant}-${units}`);
     await showUnits(units);
     await waitForLayout(page);
     await page.screenshot({path: `${pathPrefix}.png`});
