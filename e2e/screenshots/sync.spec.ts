@@ -36,7 +36,7 @@ test('sync when signed in', {tag: '@firebase'}, async ({app, page, capture}) => 
   await app.freezeTime();
   await app.openTab('Profile');
   await app.addRun({durationS: 600, row: {userId: null}});
-  await captureState('sync-synced', 'Everything is synced');
+  await captureState('sync-synced', 'Your account is up to date');
 
   await page.getByRole('button', {name: 'Upload 1 guest run'}).click();
   await captureState('sync-guest-upload', 'Upload 1 guest run?');

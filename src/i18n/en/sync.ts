@@ -10,7 +10,7 @@ export const sync = {
     failed: 'Sync failed',
     held: 'Waiting for your run to end',
     retrying: 'Trying again shortly',
-    synced: 'Everything is synced',
+    synced: 'Your account is up to date',
   },
   guestDetail: 'Your runs are only on this phone.',
   lastSynced: 'Last synced {{time}}',
