@@ -32,7 +32,10 @@ test('outdoor run', async ({app, page, capture}) => {
 });
 
 test('workout', async ({app, capture}) => {
-  await openSampleRun(app, {title: 'Track intervals', mode: 'indoor', workout: SAMPLE_WORKOUT});
+  const sprint = {end: {type: 'time' as const, durationS: 30}, targetPace: null};
+  const blocks = [...SAMPLE_WORKOUT.blocks, {repetitionCount: 20, work: sprint, recovery: sprint}];
+  const workout = {...SAMPLE_WORKOUT, blocks};
+  await openSampleRun(app, {title: 'Track intervals', mode: 'indoor', workout});
   await capture('run-detail-workout');
 });
 

@@ -19,6 +19,7 @@ interface ChartReadoutProps {
   height: number;
   formatValue(value: number): string;
   unit: string;
+  onVisibilityChange?(isVisible: boolean): void;
 }
 
 /**
@@ -26,7 +27,7 @@ interface ChartReadoutProps {
  * keeps the touch responder, which would stop the page from scrolling over a chart.
  */
 export function ChartReadout(props: ChartReadoutProps) {
-  const {lines, axis, durationS, width, height, formatValue, unit} = props;
+  const {lines, axis, durationS, width, height, formatValue, unit, onVisibilityChange} = props;
   const {t} = useTranslation();
   const [touch, setTouch] = useState<{x: number; isDragging: boolean} | null>(null);
 
@@ -53,6 +54,9 @@ export function ChartReadout(props: ChartReadoutProps) {
     const timer = setTimeout(() => setTouch(null), READOUT_DURATION_MS);
     return () => clearTimeout(timer);
   }, [touch]);
+
+  const isVisible = touch !== null;
+  useEffect(() => onVisibilityChange?.(isVisible), [isVisible, onVisibilityChange]);
 
   function handleTouchStart({nativeEvent}: GestureResponderEvent) {
     plotPageX.current = nativeEvent.pageX - nativeEvent.locationX;

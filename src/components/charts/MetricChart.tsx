@@ -42,7 +42,10 @@ const WALKING_SIDES: Partial<Record<Metric, TimeChartProps['walkingSide']>> = {
 };
 
 /** `lines` hold stored values, such as a summary's series. */
-interface MetricChartProps extends Pick<TimeChartProps, 'lines' | 'durationS' | 'isStatic'> {
+interface MetricChartProps extends Pick<
+  TimeChartProps,
+  'lines' | 'durationS' | 'isStatic' | 'onReadoutVisibilityChange'
+> {
   metric: Metric;
 }
 

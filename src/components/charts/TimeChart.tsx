@@ -24,6 +24,8 @@ export interface TimeChartProps extends ValueAxisOptions {
   formatTick?(value: number): string;
   /** Leaves out the touch readout. */
   isStatic?: boolean;
+  /** The readout floats over whatever is just above the chart. */
+  onReadoutVisibilityChange?(isVisible: boolean): void;
 }
 
 /** Native text, since a view capture does not reliably keep the font of SVG text. */
@@ -55,6 +57,7 @@ export function TimeChart({
   formatValue,
   formatTick = formatValue,
   isStatic = false,
+  onReadoutVisibilityChange,
 }: TimeChartProps) {
   const {t} = useTranslation();
   const [{width}, onLayout] = useLayoutSize();
@@ -90,7 +93,13 @@ export function TimeChart({
             <ChartLines {...plot} />
             <TimeLabels durationS={durationS} width={width} />
             {!isStatic && (
-              <ChartReadout {...plot} durationS={durationS} formatValue={formatValue} unit={unit} />
+              <ChartReadout
+                {...plot}
+                durationS={durationS}
+                formatValue={formatValue}
+                unit={unit}
+                onVisibilityChange={onReadoutVisibilityChange}
+              />
             )}
           </>
         )}

@@ -1,4 +1,4 @@
-import {useMemo} from 'react';
+import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {Metric, RunSummary} from '../../domain/summary/summary';
@@ -40,6 +40,7 @@ interface ChartCardProps extends RunCardProps {
 export function ChartCard({run, summary, metric, onSelectMetric}: ChartCardProps) {
   const {t} = useTranslation();
   const units = useUnits();
+  const [isReadoutVisible, setIsReadoutVisible] = useState(false);
   const values = summary.series[metric];
   const lines = useMemo(() => values && [{values, color: CHART_COLORS[metric]}], [values, metric]);
   if (!lines) {
@@ -70,7 +71,7 @@ export function ChartCard({run, summary, metric, onSelectMetric}: ChartCardProps
         ) : (
           <View style={styles.title}>{title}</View>
         )}
-        <View style={styles.average}>
+        <View style={[styles.average, isReadoutVisible && styles.hidden]}>
           <Text aria-hidden variant="caption" color="textSecondary">
             {t('runDetail.chart.average')}
           </Text>
@@ -87,6 +88,7 @@ export function ChartCard({run, summary, metric, onSelectMetric}: ChartCardProps
         lines={lines}
         durationS={run.durationS}
         isStatic={!onSelectMetric}
+        onReadoutVisibilityChange={setIsReadoutVisible}
       />
     </Card>
   );
@@ -102,6 +104,7 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     minHeight: sizes.touchTarget,
   },
+  hidden: {opacity: 0},
   titleText: {flexShrink: 1},
   average: {flexDirection: 'row', alignItems: 'baseline', gap: spacing.xs},
 });

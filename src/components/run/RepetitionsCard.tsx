@@ -9,18 +9,14 @@ import {
 import {useUnits} from '../../hooks/useUnits';
 import {i18n} from '../../i18n';
 import {colors, spacing} from '../../theme';
-import {
-  formatDuration,
-  formatPace,
-  formatPaceWithUnit,
-  getPaceUnit,
-} from '../../utils/formatFigures';
+import {formatPace, formatPaceWithUnit, getPaceUnit} from '../../utils/formatFigures';
+import {formatPaceRange, formatStepEnd} from '../../utils/formatWorkout';
 import {Card} from '../Card';
 import {Pill} from '../Chip';
 import {Divider} from '../Divider';
 import {StatRow, type Stat} from '../StatRow';
 import {Text} from '../Text';
-import {formatChange, formatPlannedDistance} from './formatRunValues';
+import {formatChange} from './formatRunValues';
 import {createPaceBarScale, findFastestIndex} from './paceBars';
 import type {RunCardProps} from './runCard';
 
@@ -37,11 +33,7 @@ function describePlan(
   if (end.type === 'lap') {
     return i18n.t('runDetail.repetitions.open', {count});
   }
-  const step =
-    end.type === 'time'
-      ? formatDuration(end.durationS)
-      : formatPlannedDistance(end.distanceM, units);
-  return i18n.t('runDetail.repetitions.plan', {count, step});
+  return i18n.t('runDetail.repetitions.plan', {count, step: formatStepEnd(end, units)});
 }
 
 function listDriftStats({drift}: RepetitionComparison, units: Units): Stat[] {
@@ -112,10 +104,7 @@ function BlockCard({comparison}: {comparison: RepetitionComparison}) {
       {step.targetPace && inTargetCount !== null && (
         <View style={styles.target}>
           <Text variant="caption" color="textSecondary">
-            {t('runDetail.repetitions.target', {
-              fastest: formatPace(step.targetPace.fastestSPerKm, units),
-              slowest: formatPaceWithUnit(step.targetPace.slowestSPerKm, units),
-            })}
+            {t('runDetail.repetitions.target', {range: formatPaceRange(step.targetPace, units)})}
           </Text>
           <Pill
             tone={inTargetCount === repetitions.length ? 'success' : 'info'}

@@ -1,5 +1,4 @@
 import {METERS_PER_UNIT, type Units} from '../../domain/units';
-import {getStepDistance} from '../../domain/workouts/stepDistance';
 import {i18n} from '../../i18n';
 import {formatDistanceWithUnit, formatNumber, NO_VALUE} from '../../utils/formatFigures';
 
@@ -14,12 +13,6 @@ export function formatLapDistance(distanceM: number, units: Units) {
   return units === 'km' && Math.round(distanceM) < METERS_PER_UNIT.km
     ? `${formatNumber(distanceM)} ${i18n.t('common.units.m')}`
     : formatDistanceWithUnit(distanceM, units);
-}
-
-/** As the workout names it: "400 m" with either unit setting. */
-export function formatPlannedDistance(distanceM: number, units: Units) {
-  const {value, unit} = getStepDistance(distanceM, units);
-  return `${value} ${i18n.t(`common.units.${unit}`)}`;
 }
 
 /** "+3", "-3", or "0" for a change that rounds to zero. */

@@ -128,7 +128,7 @@ export const runDetail = {
     open_other: '{{count}} repetitions',
     chartLabel: 'Pace of each repetition: {{paces}}',
     inTarget: '{{inTargetCount}} of {{count}} in target',
-    target: 'Target {{fastest}}–{{slowest}}',
+    target: 'Target {{range}}',
     average: 'Average pace {{pace}}',
     drift: 'Last compared with first',
     incomplete_one: '{{count}} repetition ended early and isn’t compared.',
