@@ -82,6 +82,18 @@ describe('a faulty counter', () => {
     ).toBe(400);
   });
 
+  test.each([-30, 40])('adds nothing for a single value that is off by %i m', async errorM => {
+    expect(
+      await measureDistanceM(buildCounter(timeS => 100 + 4 * timeS + (timeS === 50 ? errorM : 0))),
+    ).toBe(400);
+  });
+
+  test('continues after a restart from a low value', async () => {
+    expect(
+      await measureDistanceM(buildCounter(timeS => 4 * (timeS < 5 ? timeS + 3 : timeS - 5))),
+    ).toBe(400);
+  });
+
   test('continues across a wrap during a dropout', async () => {
     const rangeM = 2 ** 32 / 100;
     const counter = buildCounter(timeS => (rangeM - 200 + 4 * timeS) % rangeM);

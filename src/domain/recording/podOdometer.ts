@@ -140,10 +140,20 @@ function measureSinceBoot(previous: PodOdometer, reading: PodReading, timeS: num
     : integrateSpeed(previous, timeS);
 }
 
+/** A decrease of a few meters is jitter, and so is a moderate one that ends far from zero. */
+function isCounterRestart(changeM: number, counterM: number, durationS: number) {
+  const isNearZero = counterM <= MAX_SPEED_MPS * durationS;
+  return changeM < -(isNearZero ? MAX_JITTER_M : MAX_JUMP_M);
+}
+
 function measureCounter(previous: PodOdometer, reading: PodReading, timeS: number) {
   const changeM = getCounterChangeM(previous, reading);
   const durationS = timeS - previous.timeS;
-  if (changeM === null || changeM < -MAX_JITTER_M || !isPossibleDistance(changeM, durationS)) {
+  if (
+    changeM === null ||
+    isCounterRestart(changeM, reading.totalDistanceM ?? 0, durationS) ||
+    !isPossibleDistance(changeM, durationS)
+  ) {
     return {movement: integrateSpeed(previous, timeS), counterM: reading.totalDistanceM};
   }
   return {
