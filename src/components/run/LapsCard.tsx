@@ -18,20 +18,21 @@ function getLapName({step}: Lap, index: number) {
     : i18n.t('runDetail.laps.numbered', {number: index + 1});
 }
 
-function describeLapForm({cadenceSpm, contactMs, contactLeftPct}: Lap, units: Units) {
+function listFormFigures({cadenceSpm, contactMs, contactLeftPct}: Lap, units: Units) {
   const parts = [
     cadenceSpm !== null && formatMetric('cadenceSpm', cadenceSpm, units),
     contactMs !== null && formatMetric('contactMs', contactMs, units),
     contactLeftPct !== null && i18n.t('runDetail.laps.balance', formatShares(contactLeftPct)),
   ];
-  return parts.filter(Boolean).join(' · ');
+  return parts.filter(part => part !== false);
 }
 
 function LapRow({lap, index, units}: {lap: Lap; index: number; units: Units}) {
   const name = getLapName(lap, index);
   const time = formatDuration(lap.durationS);
   const distance = formatLapDistance(lap.distanceM, units);
-  const form = describeLapForm(lap, units);
+  const formFigures = listFormFigures(lap, units);
+  const form = formFigures.join(' · ');
   const isEasyStep = lap.step !== null && lap.step.kind !== 'work';
   const color = isEasyStep ? 'textSecondary' : 'text';
   const emphasis = isEasyStep ? 'body' : 'bodyStrong';
@@ -61,9 +62,13 @@ function LapRow({lap, index, units}: {lap: Lap; index: number; units: Units}) {
         </TableCell>
       </View>
       {form ? (
-        <Text variant="caption" color="textSecondary">
-          {form}
-        </Text>
+        <View style={styles.form}>
+          {formFigures.map((figure, figureIndex) => (
+            <Text key={figure} variant="caption" color="textSecondary">
+              {figureIndex < formFigures.length - 1 ? `${figure} ·` : figure}
+            </Text>
+          ))}
+        </View>
       ) : null}
     </View>
   );
@@ -100,6 +105,7 @@ const styles = StyleSheet.create({
   header: {paddingBottom: spacing.sm},
   lap: {paddingVertical: spacing.sm, borderTopWidth: 1, borderTopColor: colors.divider},
   row: {flexDirection: 'row', alignItems: 'center', gap: spacing.xs},
+  form: {flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs},
   name: {flex: 1},
   time: {minWidth: '19%'},
   distance: {minWidth: '27%'},
