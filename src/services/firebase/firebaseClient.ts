@@ -4,6 +4,8 @@ import {getFirestore, setLogLevel} from 'firebase/firestore/lite';
 import {getFunctions} from 'firebase/functions';
 import type {FirebaseConfig} from './firebaseConfig';
 
+const FUNCTIONS_REGION = 'us-central1';
+
 /** Makes no request until a user is signed in or asks for a code. */
 export function createFirebaseClient(
   config: FirebaseConfig,
@@ -16,7 +18,12 @@ export function createFirebaseClient(
   return {
     auth: initializeAuth(app, {persistence}),
     firestore: getFirestore(app),
-    functions: getFunctions(app),
+    // Not the region alone: the SDK recognizes one by `new URL` throwing, which React Native's does
+    // not, and would then send each call to a URL without a host.
+    functions: getFunctions(
+      app,
+      `https://${FUNCTIONS_REGION}-${config.projectId}.cloudfunctions.net`,
+    ),
   };
 }
 
