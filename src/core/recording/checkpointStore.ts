@@ -32,9 +32,13 @@ export function createCheckpointStore({
   dispatch,
   getState,
 }: CoreContext) {
+  /** Encoded chunks that no write has stored yet. A retry does not encode them again. */
+  let unsavedEntries: Record<string, string> = {};
+
   /** Stores the changed chunks and the recorder's state in one atomic write. */
   async function writeCheckpoint({state, samples, getDurationS}: Recorder) {
     const chunks = samples.takeDirtyChunks(getDurationS());
+    Object.assign(unsavedEntries, createChunkEntries(state.setup.id, chunks));
     const checkpoint: Checkpoint = {
       version: CHECKPOINT_VERSION,
       durationS: Math.min(getDurationS(), samples.getCapacityS()),
@@ -42,12 +46,12 @@ export function createCheckpointStore({
     };
     try {
       await storage.setMany({
-        ...createChunkEntries(state.setup.id, chunks),
+        ...unsavedEntries,
         [CHECKPOINT_KEY]: JSON.stringify(checkpoint),
       });
+      unsavedEntries = {};
       dispatch(writeSucceeded('recording'));
     } catch (error) {
-      samples.markDirty(chunks);
       if (!getState().app.failedWrites.recording) {
         services.crashReporter.recordError(error, 'checkpoint-write');
       }
@@ -79,6 +83,7 @@ export function createCheckpointStore({
   async function removeRecording({state, samples}: Recorder) {
     const durationS = samples.getCapacityS();
     await storage.removeMany([CHECKPOINT_KEY, ...listChunkKeys({id: state.setup.id, durationS})]);
+    unsavedEntries = {};
     dispatch(writeSucceeded('recording'));
   }
 

@@ -13,6 +13,7 @@ import {selectIsCalibrating} from '../calibration/calibration.slice';
 import type {CoreContext} from '../core';
 import type {PodLink} from '../pods/podLink';
 import {selectPairedPods} from '../pods/pods.slice';
+import {runEdited} from '../runs/runs.slice';
 import {createBaselineTracker} from './baselineTracker';
 import {createCheckpointStore} from './checkpointStore';
 import {createLocationWatcher} from './locationWatcher';
@@ -93,6 +94,9 @@ export function createRecordingController(
   function discardRun() {
     return endRun(async recorder => {
       await checkpointStore.removeRecording(recorder);
+      // A save that failed at its last step has already added the row.
+      const wallTimeMs = services.clock.getWallTimeMs();
+      dispatch(runEdited({id: recorder.state.setup.id, changes: {deleted: true}, wallTimeMs}));
       session = null;
       dispatch(activeRunEnded(null));
     });

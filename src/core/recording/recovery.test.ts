@@ -176,6 +176,22 @@ describe('ending a run', () => {
     expect(getCore().getState().runs.ids).toHaveLength(1);
   });
 
+  test('a run discarded after its row failed to be stored is not in History', async () => {
+    const {getCore, playUntil} = await startScriptedRun([buildPodEvents()]);
+    const {recording, services, getState, watchState} = getCore();
+    await playUntil(70);
+    watchState(
+      state => state.runs.ids.length,
+      runCount => (services.storage.faults.areWritesFailing = runCount > 0),
+    );
+    await expect(recording.finishRun()).rejects.toThrow('disk is full');
+    services.storage.faults.areWritesFailing = false;
+
+    await recording.discardRun();
+
+    expect(getState().runs.ids).toEqual([]);
+  });
+
   test('a discarded run leaves nothing in storage', async () => {
     const {getCore, playUntil} = await startScriptedRun([buildPodEvents()]);
     await playUntil(20);

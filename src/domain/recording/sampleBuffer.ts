@@ -82,7 +82,7 @@ export function createSampleBuffer(podCount: number, storedSamples?: Samples) {
     }
   }
 
-  /** Returns the changed chunks, cut at `durationS`. They count as stored until `markDirty`. */
+  /** Returns the chunks that changed since the previous call, cut at `durationS`. */
   function takeDirtyChunks(durationS: number): Samples[] {
     const dirtyChunks: Samples[] = [];
     for (const chunkIndex of [...dirtyIndexes]) {
@@ -94,10 +94,6 @@ export function createSampleBuffer(podCount: number, storedSamples?: Samples) {
       }
     }
     return dirtyChunks;
-  }
-
-  function markDirty(dirtyChunks: Samples[]) {
-    dirtyChunks.forEach(({startS}) => dirtyIndexes.add(startS / CHUNK_DURATION_S));
   }
 
   function joinChunks(durationS: number): Samples {
@@ -118,7 +114,6 @@ export function createSampleBuffer(podCount: number, storedSamples?: Samples) {
     addRoutePoint,
     extendTo,
     takeDirtyChunks,
-    markDirty,
     joinChunks,
     getCapacityS: () => chunks.length * CHUNK_DURATION_S,
   };
