@@ -80,7 +80,12 @@ export function HeroCard({center, left, right, fraction = 1, children}: HeroCard
 
 const styles = StyleSheet.create({
   figures: {flexDirection: 'row', gap: spacing.sm, zIndex: 1, pointerEvents: 'none'},
-  side: {flex: 1, alignItems: 'center', paddingTop: scaleSize(22), paddingBottom: CARD_OVERLAP},
+  side: {
+    flex: 1,
+    alignItems: 'center',
+    paddingTop: scaleSize(22),
+    paddingBottom: CARD_OVERLAP + spacing.xs,
+  },
   ring: {
     width: RING_SIZE,
     height: RING_SIZE,

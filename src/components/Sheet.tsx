@@ -4,8 +4,9 @@ import {Animated, Easing, ScrollView, StyleSheet, View} from 'react-native';
 import BottomSheet from 'react-native-raw-bottom-sheet';
 import {useReducedMotion} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {useModalPresence} from '../hooks/useModalPresence';
+import {useModalPresence, waitForModalDismissal} from '../hooks/useModalPresence';
 import {colors, radii, spacing} from '../theme';
+import {DiscardDialog} from './DiscardDialog';
 import {IconButton} from './IconButton';
 import {Text} from './Text';
 
@@ -36,32 +37,43 @@ function useSlideStyle(isPresented: boolean) {
 interface SheetProps {
   isVisible: boolean;
   title: string;
-  /** A request to close, by button, drag, backdrop or back. The owner can ask before closing. */
+  /** A request to close, by button, drag, backdrop or back. */
   onClose(): void;
+  /** True while closing would drop input. The sheet then asks before it calls `onClose`. */
+  hasDraft?: boolean;
   /** False when the content is a list that scrolls by itself. */
   isScrollable?: boolean;
   children: ReactNode;
 }
 
 /** A bottom sheet as tall as its content, which is mounted only while the sheet is open. */
-export function Sheet({isVisible, title, onClose, isScrollable = true, children}: SheetProps) {
+export function Sheet(props: SheetProps) {
+  const {isVisible, title, onClose, hasDraft = false, isScrollable = true, children} = props;
   const {t} = useTranslation();
   const isPresented = useModalPresence(isVisible);
   const slideStyle = useSlideStyle(isPresented);
   const insets = useSafeAreaInsets();
   const contentStyle = [styles.content, {paddingBottom: insets.bottom + spacing.xl}];
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const requestClose = hasDraft && isVisible ? () => setIsConfirmingDiscard(true) : onClose;
   // The library's drag handler keeps the callback of its first render.
-  const latestOnClose = useRef(onClose);
+  const latestRequestClose = useRef(requestClose);
   useEffect(() => {
-    latestOnClose.current = onClose;
-  }, [onClose]);
+    latestRequestClose.current = requestClose;
+  });
+
+  async function discardDraft() {
+    setIsConfirmingDiscard(false);
+    await waitForModalDismissal();
+    onClose();
+  }
 
   return (
     <BottomSheet
       draggable
       closeOnPressBack
       closeDuration={0}
-      onClose={() => latestOnClose.current()}
+      onClose={() => latestRequestClose.current()}
       customModalProps={{
         visible: isPresented,
         animationType: 'fade',
@@ -83,7 +95,7 @@ export function Sheet({isVisible, title, onClose, isScrollable = true, children}
           icon="close"
           color="textSecondary"
           label={t('common.close')}
-          onPress={onClose}
+          onPress={requestClose}
         />
       </View>
       {isScrollable ? (
@@ -93,6 +105,11 @@ export function Sheet({isVisible, title, onClose, isScrollable = true, children}
       ) : (
         <View style={[contentStyle, styles.shrinking]}>{children}</View>
       )}
+      <DiscardDialog
+        isVisible={isConfirmingDiscard}
+        onKeep={() => setIsConfirmingDiscard(false)}
+        onDiscard={discardDraft}
+      />
     </BottomSheet>
   );
 }

@@ -38,7 +38,10 @@ export function useModalPresence(isVisible: boolean) {
   return isPresented;
 }
 
-/** Await this after closing a sheet or dialog and before opening a system sheet or picker. */
+/**
+ * Await this after closing a sheet or dialog and before opening a system sheet or picker. Also
+ * between closing a dialog and the sheet under it, since iOS would dismiss only the dialog.
+ */
 export function waitForModalDismissal() {
   return new Promise<void>(resolve => setTimeout(resolve, DISMISSAL_DURATION_MS));
 }

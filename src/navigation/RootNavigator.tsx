@@ -24,9 +24,13 @@ const NAVIGATION_THEME = {
   colors: {...DefaultTheme.colors, background: colors.background},
 };
 
-function getLaunchRoutes({recording, settings}: RootState): (keyof RootRoutes)[] {
+function getLaunchRoutes({recording, calibration, settings}: RootState): (keyof RootRoutes)[] {
   if (recording.activeRun || recording.finishedRun?.isAtDurationLimit) {
     return ['Tabs', 'LiveRun'];
+  }
+  // Android can recreate the activity while the core keeps measuring.
+  if (calibration.phase !== 'idle') {
+    return ['Tabs', 'Calibration'];
   }
   return [settings.hasSeenWelcome ? 'Tabs' : 'Welcome'];
 }

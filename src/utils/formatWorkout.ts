@@ -1,10 +1,51 @@
-import type {Units} from '../domain/units';
+import {METERS_PER_UNIT, type Units} from '../domain/units';
 import {getStepDistance} from '../domain/workouts/stepDistance';
-import type {PaceRange, StepEnd, WorkoutPlan, WorkoutStep} from '../domain/workouts/workout';
+import type {
+  PaceRange,
+  PlannedStep,
+  StepEnd,
+  WorkoutPlan,
+  WorkoutStep,
+} from '../domain/workouts/workout';
 import {i18n} from '../i18n';
-import {formatDuration, formatPace, getPaceUnit} from './formatFigures';
+import {
+  formatDistance,
+  formatDuration,
+  formatPace,
+  getDistanceUnit,
+  getPaceUnit,
+} from './formatFigures';
 
 const {t} = i18n;
+
+/** As the workout names it: "400 m" with either unit setting. */
+export function formatStepDistance(distanceM: number, units: Units): string {
+  const {value, unit} = getStepDistance(distanceM, units);
+  return `${value} ${t(`common.units.${unit}`)}`;
+}
+
+/** "Warm-up", or "Run 2 of 6". */
+export function formatStepName({kind, repetition}: PlannedStep): string {
+  const name = t(`workouts.kinds.${kind}`);
+  return repetition
+    ? t('workouts.repetition', {kind: name, number: repetition.number, total: repetition.count})
+    : name;
+}
+
+/** `remaining` is in meters for a step that ends by distance, and otherwise in seconds. */
+export function formatStepRemainder(
+  end: StepEnd,
+  remaining: number,
+  units: Units,
+): {value: string; unit?: string} {
+  if (end.type !== 'distance') {
+    return {value: formatDuration(Math.ceil(remaining))};
+  }
+  const {unit} = getStepDistance(end.distanceM, units);
+  return unit === 'm' || (unit === 'km' && remaining < METERS_PER_UNIT.km)
+    ? {value: String(Math.ceil(remaining)), unit: t('common.units.m')}
+    : {value: formatDistance(remaining, units), unit: getDistanceUnit(units)};
+}
 
 /** "400 m", "10 min", "90 s", "2:30" or "Until you tap". */
 export function formatStepEnd(end: StepEnd, units: Units): string {
@@ -12,8 +53,7 @@ export function formatStepEnd(end: StepEnd, units: Units): string {
     return t('workouts.untilLap');
   }
   if (end.type === 'distance') {
-    const {value, unit} = getStepDistance(end.distanceM, units);
-    return `${value} ${t(`common.units.${unit}`)}`;
+    return formatStepDistance(end.distanceM, units);
   }
   if (end.durationS % 60 === 0) {
     return t('workouts.minutes', {count: end.durationS / 60});

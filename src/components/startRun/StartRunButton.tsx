@@ -2,6 +2,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Workout} from '../../domain/workouts/workout';
 import {useAppSelector, useCore} from '../../hooks/useCore';
+import {useSystemSettings} from '../../hooks/useSystemSettings';
 import {Button} from '../Button';
 import {Dialog, type DialogProps} from '../Dialog';
 import {useStartFlow, type StartFlow, type StartPrompt} from './useStartFlow';
@@ -10,12 +11,12 @@ type DialogContent = Pick<DialogProps, 'icon' | 'title' | 'message' | 'actions'>
 
 function useDialogContent(prompt: StartPrompt, flow: StartFlow): DialogContent {
   const {t} = useTranslation();
-  const {podLink, services} = useCore();
-  const {permissions} = services;
+  const {podLink} = useCore();
+  const {openAppSettings, openBluetoothSettings} = useSystemSettings();
   const canRequestBluetooth = useAppSelector(state => state.podStatus.permission === 'requestable');
   const cancel = {label: t('common.cancel'), onPress: flow.closePrompt};
   const wait = {label: t('home.start.wait'), onPress: flow.closePrompt};
-  const openSettings = {label: t('common.openSettings'), onPress: permissions.openAppSettings};
+  const openSettings = {label: t('common.openSettings'), onPress: openAppSettings};
 
   function getContent(
     key: Exclude<StartPrompt, `${string}PodMissing`>,
@@ -33,7 +34,7 @@ function useDialogContent(prompt: StartPrompt, flow: StartFlow): DialogContent {
   switch (prompt) {
     case 'bluetoothOff':
       return getContent(prompt, 'bluetooth-off', [
-        {...openSettings, onPress: permissions.openBluetoothSettings},
+        {...openSettings, onPress: openBluetoothSettings},
         cancel,
       ]);
     case 'bluetoothDenied':
@@ -58,7 +59,7 @@ function useDialogContent(prompt: StartPrompt, flow: StartFlow): DialogContent {
           variant: 'secondary',
           onPress() {
             flow.closePrompt();
-            void permissions.openAppSettings();
+            openAppSettings();
           },
         },
         cancel,

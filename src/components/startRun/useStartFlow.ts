@@ -1,9 +1,10 @@
-import {useEffect, useState} from 'react';
+import {useEffect, useRef, useState} from 'react';
 import {requestPermission} from '../../core/runStatus/permissions.thunks';
 import {selectReadiness} from '../../core/runStatus/readiness.selectors';
 import type {Workout} from '../../domain/workouts/workout';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useAppSelector, useCore} from '../../hooks/useCore';
+import {waitForModalDismissal} from '../../hooks/useModalPresence';
 
 const POD_PROMPTS = {
   noPod: null,
@@ -30,6 +31,8 @@ export function useStartFlow(workout: Workout | null, onLeave?: () => void) {
   const navigation = useAppNavigation();
   const readiness = useAppSelector(selectReadiness);
   const [stage, setStage] = useState<'idle' | 'pods' | 'locationRefused'>('idle');
+  // Android answers a second request with a refusal while the first one is open.
+  const isRequestingLocation = useRef(false);
   const podPrompt = POD_PROMPTS[readiness];
   const prompts = {idle: null, pods: podPrompt, locationRefused: 'locationRefused'} as const;
 
@@ -40,38 +43,50 @@ export function useStartFlow(workout: Workout | null, onLeave?: () => void) {
     }
   }, [stage, podPrompt]);
 
-  function leaveFlow() {
+  async function leaveFlow() {
     setStage('idle');
+    if (onLeave && stage !== 'idle') {
+      await waitForModalDismissal();
+    }
     onLeave?.();
   }
 
-  function openDevice() {
-    leaveFlow();
+  async function openDevice() {
+    await leaveFlow();
     navigation.navigate('Tabs', {screen: 'Device'}, {pop: true});
   }
 
   function startRecording(isLocationUsed: boolean) {
-    leaveFlow();
+    void leaveFlow();
     recording.startRun({mode: getState().settings.runMode, workout, isLocationUsed});
     services.haptics.playHaptic('success');
     // Asked after the start, because the run does not depend on the answer.
     void dispatch(requestPermission('notifications'));
   }
 
-  async function startWithConnectedPods() {
-    setStage('idle');
-    if (getState().settings.runMode !== 'outdoor') {
-      startRecording(false);
-    } else if (await dispatch(requestPermission('location'))) {
+  async function startOutdoors() {
+    isRequestingLocation.current = true;
+    const isGranted = await dispatch(requestPermission('location'));
+    isRequestingLocation.current = false;
+    if (isGranted) {
       startRecording(true);
     } else {
       setStage('locationRefused');
     }
   }
 
+  async function startWithConnectedPods() {
+    setStage('idle');
+    if (getState().settings.runMode !== 'outdoor') {
+      startRecording(false);
+    } else if (!isRequestingLocation.current) {
+      await startOutdoors();
+    }
+  }
+
   function requestStart() {
     if (readiness === 'noPod') {
-      openDevice();
+      void openDevice();
     } else if (podPrompt) {
       setStage('pods');
     } else {

@@ -8,6 +8,7 @@ export const common = {
   loading: 'Loading',
   notNow: 'Not now',
   openSettings: 'Open Settings',
+  settingsFailed: 'Settings didn’t open. Open it from your home screen.',
   save: 'Save',
   tryAgain: 'Try again',
   today: 'Today',
@@ -54,6 +55,12 @@ export const common = {
     ambiguous: '“{{text}}” could mean {{whole}} or {{decimal}}. Type the one you mean.',
     fractional: 'Enter a whole number.',
     outOfRange: 'Enter a number from {{min}} to {{max}}.',
+  },
+  discardDraft: {
+    title: 'Discard your changes?',
+    message: 'What you entered hasn’t been saved.',
+    keepEditing: 'Keep editing',
+    discard: 'Discard',
   },
   launch: {
     unreadableTitle: 'Instep can’t read its saved data',

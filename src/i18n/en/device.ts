@@ -23,12 +23,10 @@ export const device = {
       title: 'This phone can’t connect to pods',
       message: 'Pods need Bluetooth Low Energy. You can still view your runs here.',
     },
-    settingsFailed: 'Settings didn’t open. Open it from your home screen.',
   },
   inUse: {
     run: 'Finish your run before you change your pods.',
     calibration: 'Finish the calibration before you change your pods.',
-    openCalibration: 'Back to calibration',
   },
   pod: {
     connection: {connected: 'Connected', connecting: 'Searching…', disconnected: 'Not connected'},

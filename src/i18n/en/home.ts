@@ -32,6 +32,7 @@ export const home = {
     locationRefused: 'No location, so no route',
   },
   findGps: 'Find GPS',
+  allow: 'Allow',
   settings: 'Settings',
   start: {
     button: 'Start run',

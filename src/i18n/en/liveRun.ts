@@ -36,7 +36,6 @@ export const liveRun = {
   },
   lapSummary: 'Lap {{number}} · {{time}} · {{distance}} · {{pace}}',
   step: {
-    repetition: '{{kind}} {{number}} of {{total}}',
     remaining: 'Remaining',
     elapsed: 'Step time',
     next: 'Next: {{step}}',

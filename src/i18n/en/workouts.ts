@@ -20,6 +20,7 @@ export const workouts = {
     ladder: 'Ladder',
   },
   kinds: {warmUp: 'Warm-up', work: 'Run', recovery: 'Recovery', coolDown: 'Cool-down'},
+  repetition: '{{kind}} {{number}} of {{total}}',
   repeated: '{{count}} × {{step}}',
   recovery: 'Recovery: {{step}}',
   blocks_one: '{{count}} block',
@@ -42,10 +43,6 @@ export const workouts = {
     more: 'More repetitions',
     noStep: 'None. Tap to add',
     save: 'Save workout',
-    discardTitle: 'Discard your changes?',
-    discardMessage: 'This workout has changes that aren’t saved.',
-    keepEditing: 'Keep editing',
-    discard: 'Discard',
   },
   step: {
     endsBy: 'Ends by',

@@ -1,10 +1,11 @@
+import type {FormikProps} from 'formik';
 import {useTranslation} from 'react-i18next';
 import {SegmentedControl} from '../../components/SegmentedControl';
 import {Text} from '../../components/Text';
 import {TextField} from '../../components/TextField';
-import type {DistanceForm} from './useDistanceForm';
+import type {DistanceValues} from './useDistanceFormConfig';
 
-export function DistanceFields({form}: {form: DistanceForm}) {
+export function DistanceFields({form}: {form: FormikProps<DistanceValues>}) {
   const {t} = useTranslation();
   const {values, touched, errors} = form;
   return (

@@ -5,8 +5,8 @@ import {Button, type ButtonAction} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {Pill} from '../../components/Chip';
 import {Divider} from '../../components/Divider';
+import {FormSheet} from '../../components/FormSheet';
 import {ListRow} from '../../components/ListRow';
-import {Sheet} from '../../components/Sheet';
 import {showPodChangeResult} from '../../components/showPodChangeResult';
 import {SideBadge} from '../../components/SideBadge';
 import {StatRow} from '../../components/StatRow';
@@ -22,7 +22,7 @@ import {useDoubleTapGuard} from '../../hooks/useDoubleTapGuard';
 import {formatNumber} from '../../utils/formatFigures';
 import {CalibrationLayout} from './CalibrationLayout';
 import {DistanceFields} from './DistanceFields';
-import {useDistanceForm} from './useDistanceForm';
+import {useDistanceFormConfig} from './useDistanceFormConfig';
 
 const MIN_SHOWN_ERROR_PCT = 0.05;
 
@@ -62,17 +62,6 @@ function PodResultCard({measurement}: {measurement: PodMeasurement}) {
   );
 }
 
-function DistanceCorrectionForm({onDone}: {onDone(): void}) {
-  const {t} = useTranslation();
-  const form = useDistanceForm(onDone);
-  return (
-    <>
-      <DistanceFields form={form} />
-      <Button label={t('calibration.review.useDistance')} onPress={form.submitForm} />
-    </>
-  );
-}
-
 export function ReviewStep({onSaved}: {onSaved(): void}) {
   const {t} = useTranslation();
   const {calibration, services} = useCore();
@@ -82,6 +71,7 @@ export function ReviewStep({onSaved}: {onSaved(): void}) {
   const guardTap = useDoubleTapGuard({isMountedByTap: true});
   const [isSaving, setIsSaving] = useState(false);
   const [isCorrecting, setIsCorrecting] = useState(false);
+  const formConfig = useDistanceFormConfig(() => setIsCorrecting(false));
 
   async function saveCalibration() {
     setIsSaving(true);
@@ -125,12 +115,18 @@ export function ReviewStep({onSaved}: {onSaved(): void}) {
       {measurements.map(measurement => (
         <PodResultCard key={measurement.pod.id} measurement={measurement} />
       ))}
-      <Sheet
+      <FormSheet
+        {...formConfig}
         isVisible={isCorrecting}
         title={t('calibration.review.changeDistanceTitle')}
         onClose={() => setIsCorrecting(false)}>
-        <DistanceCorrectionForm onDone={() => setIsCorrecting(false)} />
-      </Sheet>
+        {form => (
+          <>
+            <DistanceFields form={form} />
+            <Button label={t('calibration.review.useDistance')} onPress={form.submitForm} />
+          </>
+        )}
+      </FormSheet>
     </CalibrationLayout>
   );
 }

@@ -1,3 +1,4 @@
+import {useFormik} from 'formik';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Banner} from '../../components/Banner';
@@ -11,7 +12,7 @@ import {useAppSelector, useCore} from '../../hooks/useCore';
 import {spacing} from '../../theme';
 import {CalibrationLayout} from './CalibrationLayout';
 import {DistanceFields} from './DistanceFields';
-import {useDistanceForm} from './useDistanceForm';
+import {useDistanceFormConfig} from './useDistanceFormConfig';
 
 const INSTRUCTIONS = [
   {name: 'start', icon: 'shoe-print'},
@@ -25,10 +26,11 @@ export function SetupStep() {
   const navigation = useAppNavigation();
   const blocker = useAppSelector(selectCalibrationBlocker);
   const isBluetoothOn = useAppSelector(state => state.podStatus.bluetooth === 'on');
-  const form = useDistanceForm(() => {
+  const formConfig = useDistanceFormConfig(() => {
     services.haptics.playHaptic('impact');
     calibration.startCalibration();
   });
+  const form = useFormik(formConfig);
 
   if (blocker === 'noPod') {
     return (

@@ -1,12 +1,13 @@
 import {useTranslation} from 'react-i18next';
 import {EmptyState} from '../../components/EmptyState';
-import {showToast} from '../../components/Toast';
 import {useAppSelector, useCore} from '../../hooks/useCore';
+import {useSystemSettings} from '../../hooks/useSystemSettings';
 
 /** Says why no pod can be reached, and how to fix it. Draws nothing while Bluetooth works. */
 export function BluetoothExplainer() {
   const {t} = useTranslation();
-  const {podLink, services} = useCore();
+  const {podLink} = useCore();
+  const {openAppSettings, openBluetoothSettings} = useSystemSettings();
   const bluetooth = useAppSelector(state => state.podStatus.bluetooth);
   const permission = useAppSelector(state => state.podStatus.permission);
 
@@ -27,14 +28,10 @@ export function BluetoothExplainer() {
     );
   }
 
-  function openSettings() {
-    const {permissions} = services;
-    const opening =
-      bluetooth === 'off' ? permissions.openBluetoothSettings() : permissions.openAppSettings();
-    opening.catch(() => showToast(t('device.bluetooth.settingsFailed'), 'error'));
-  }
-
-  const settingsAction = {label: t('common.openSettings'), onPress: openSettings};
+  const settingsAction = {
+    label: t('common.openSettings'),
+    onPress: bluetooth === 'off' ? openBluetoothSettings : openAppSettings,
+  };
   return (
     <EmptyState
       icon="bluetooth-off"

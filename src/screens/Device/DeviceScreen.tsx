@@ -11,7 +11,6 @@ import {Screen} from '../../components/Screen';
 import {selectPodActivity} from '../../core/pods/pods.selectors';
 import {selectPairedPods} from '../../core/pods/pods.slice';
 import {MAX_POD_COUNT} from '../../domain/pods/pairing';
-import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useAppSelector, useCore} from '../../hooks/useCore';
 import {scaleSize} from '../../theme';
 import {BluetoothExplainer} from './BluetoothExplainer';
@@ -23,7 +22,6 @@ import {SwapSidesCard} from './SwapSidesCard';
 export function DeviceScreen() {
   const {t} = useTranslation();
   const {podLink} = useCore();
-  const navigation = useAppNavigation();
   const pods = useAppSelector(selectPairedPods);
   const activity = useAppSelector(selectPodActivity);
   const bluetooth = useAppSelector(state => state.podStatus.bluetooth);
@@ -51,20 +49,11 @@ export function DeviceScreen() {
       onPress={podLink.startScan}
     />
   );
-  const calibrationAction = {
-    label: t('device.inUse.openCalibration'),
-    onPress: () => navigation.navigate('Calibration'),
-  };
 
   return (
     <Screen title={t('common.tabs.Device')} actions={scanButton} scrollProps={{ref: scrollView}}>
       <BluetoothExplainer />
-      {activity && (
-        <Banner
-          message={t(`device.inUse.${activity}`)}
-          action={activity === 'calibration' ? calibrationAction : undefined}
-        />
-      )}
+      {activity && <Banner message={t(`device.inUse.${activity}`)} />}
       {pods.length === 0 && isBluetoothUsable && (
         <Card>
           <ListRow

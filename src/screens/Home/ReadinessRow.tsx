@@ -6,6 +6,7 @@ import {Text} from '../../components/Text';
 import {selectGpsStatus} from '../../core/recording/recording.slice';
 import {selectReadiness} from '../../core/runStatus/readiness.selectors';
 import {useAppSelector, useCore} from '../../hooks/useCore';
+import {useSystemSettings} from '../../hooks/useSystemSettings';
 import type {home} from '../../i18n/en/home';
 import {sizes, spacing, type ColorName} from '../../theme';
 import type {GpsSearch} from './useGpsSearch';
@@ -29,7 +30,9 @@ const STATUS_STYLES: Record<Status, {icon: IconName; color: ColorName}> = {
 
 export function ReadinessRow({gpsSearch}: {gpsSearch: GpsSearch}) {
   const {t} = useTranslation();
-  const {permissions} = useCore().services;
+  const {podLink} = useCore();
+  const {openAppSettings, openBluetoothSettings} = useSystemSettings();
+  const canRequestBluetooth = useAppSelector(state => state.podStatus.permission === 'requestable');
   const readiness = useAppSelector(selectReadiness);
   const hasGps = useAppSelector(selectGpsStatus) === 'ready';
   if (readiness === 'noPod') {
@@ -43,15 +46,17 @@ export function ReadinessRow({gpsSearch}: {gpsSearch: GpsSearch}) {
 
   function openLocationSettings() {
     gpsSearch.clearRefusal();
-    void permissions.openAppSettings();
+    openAppSettings();
   }
 
   const findGps = gpsSearch.canStart
     ? {label: t('home.findGps'), onPress: gpsSearch.startSearch}
     : undefined;
   const actions: Partial<Record<Status, ButtonAction>> = {
-    bluetoothOff: {label: t('home.settings'), onPress: permissions.openBluetoothSettings},
-    bluetoothDenied: {label: t('home.settings'), onPress: permissions.openAppSettings},
+    bluetoothOff: {label: t('home.settings'), onPress: openBluetoothSettings},
+    bluetoothDenied: canRequestBluetooth
+      ? {label: t('home.allow'), onPress: podLink.requestPermission}
+      : {label: t('home.settings'), onPress: openAppSettings},
     locationRefused: {label: t('home.settings'), onPress: openLocationSettings},
     lowBattery: findGps,
     ready: findGps,
@@ -61,10 +66,14 @@ export function ReadinessRow({gpsSearch}: {gpsSearch: GpsSearch}) {
   return (
     <View style={styles.row}>
       <Icon name={icon} size={18} color={color} />
-      <Text aria-live="polite" variant="label" color={color} style={styles.text}>
+      <Text
+        aria-live="polite"
+        variant="label"
+        color={color}
+        style={action ? styles.textBesideAction : styles.text}>
         {t(`home.readiness.${status}`)}
       </Text>
-      {action && <Button variant="text" {...action} style={styles.action} />}
+      {action && <Button variant="secondary" size="small" {...action} />}
     </View>
   );
 }
@@ -76,9 +85,9 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacing.xs + spacing.xxs,
     minHeight: sizes.touchTarget,
-    marginTop: -spacing.sm,
-    marginBottom: -spacing.sm,
+    marginVertical: -spacing.xs,
+    paddingLeft: spacing.xs,
   },
   text: {flexShrink: 1},
-  action: {marginLeft: spacing.xs},
+  textBesideAction: {flex: 1},
 });

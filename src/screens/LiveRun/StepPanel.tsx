@@ -1,36 +1,16 @@
-import type {TFunction} from 'i18next';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Icon} from '../../components/Icon';
 import {MetricText} from '../../components/MetricText';
 import {Text} from '../../components/Text';
-import {METERS_PER_UNIT, type Units} from '../../domain/units';
-import {getStepDistance} from '../../domain/workouts/stepDistance';
-import type {PlannedStep} from '../../domain/workouts/workout';
 import {useUnits} from '../../hooks/useUnits';
 import {colors, radii, scaleSize, spacing} from '../../theme';
-import {formatDistance, formatDuration, getDistanceUnit} from '../../utils/formatFigures';
+import {formatDuration} from '../../utils/formatFigures';
+import {formatStepName, formatStepRemainder} from '../../utils/formatWorkout';
 import {useLiveValue} from './useLiveValue';
 
 /** The panel's height is fixed by the layout around it. */
 const MAX_PANEL_FONT_SCALE = 1.1;
-
-function formatStepName({kind, repetition}: PlannedStep, t: TFunction) {
-  const name = t(`workouts.kinds.${kind}`);
-  return repetition
-    ? t('liveRun.step.repetition', {kind: name, number: repetition.number, total: repetition.count})
-    : name;
-}
-
-function formatRemaining(step: PlannedStep, remaining: number, units: Units, t: TFunction) {
-  if (step.end.type !== 'distance') {
-    return {value: formatDuration(Math.ceil(remaining))};
-  }
-  const {unit} = getStepDistance(step.end.distanceM, units);
-  return unit === 'm' || (unit === 'km' && remaining < METERS_PER_UNIT.km)
-    ? {value: String(Math.ceil(remaining)), unit: t('common.units.m')}
-    : {value: formatDistance(remaining, units), unit: getDistanceUnit(units)};
-}
 
 function PanelText({text, isTitle = false}: {text: string; isTitle?: boolean}) {
   return (
@@ -49,13 +29,13 @@ export function StepPanel() {
   const step = useLiveValue(
     ({figures: {stepProgress: progress, currentLap}}) =>
       progress && {
-        name: formatStepName(progress.step, t),
+        name: formatStepName(progress.step),
         nextKind: progress.nextStep?.kind,
         completedPct: Math.round((progress.completedFraction ?? 0) * 100),
         isOpenEnded: progress.remaining === null,
         ...(progress.remaining === null
           ? {value: formatDuration(Math.floor(currentLap.durationS)), unit: undefined}
-          : formatRemaining(progress.step, progress.remaining, units, t)),
+          : formatStepRemainder(progress.step.end, progress.remaining, units)),
       },
   );
 

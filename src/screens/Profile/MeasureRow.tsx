@@ -1,11 +1,10 @@
-import {useFormik} from 'formik';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {object} from 'yup';
 import {Button} from '../../components/Button';
+import {FormSheet} from '../../components/FormSheet';
 import type {IconName} from '../../components/Icon';
 import {ListRow} from '../../components/ListRow';
-import {Sheet} from '../../components/Sheet';
 import {TextField} from '../../components/TextField';
 import {editProfile} from '../../core/profile/profile.thunks';
 import {useAppDispatch, useAppSelector} from '../../hooks/useCore';
@@ -26,22 +25,13 @@ export function MeasureRow({field, icon}: {field: MeasureField; icon: IconName})
   const savedText =
     storedValue === null ? '' : formatTrimmedNumber(storedValue / measure.storedPerUnit);
 
-  const form = useFormik({
-    initialValues: {text: savedText},
-    validationSchema: object({text: createNumberSchema(measure)}),
-    async onSubmit({text}) {
-      // The shown value is rounded, so saving it unchanged would alter the stored one.
-      if (text !== savedText) {
-        const {value} = parseNumber(text);
-        dispatch(editProfile({[field]: value === null ? null : value * measure.storedPerUnit}));
-      }
-      setIsEditing(false);
-    },
-  });
-
-  function openSheet() {
-    form.resetForm({values: {text: savedText}});
-    setIsEditing(true);
+  function saveMeasure({text}: {text: string}) {
+    // The shown value is rounded, so saving it unchanged would alter the stored one.
+    if (text !== savedText) {
+      const {value} = parseNumber(text);
+      dispatch(editProfile({[field]: value === null ? null : value * measure.storedPerUnit}));
+    }
+    setIsEditing(false);
   }
 
   return (
@@ -50,24 +40,34 @@ export function MeasureRow({field, icon}: {field: MeasureField; icon: IconName})
         icon={icon}
         title={title}
         value={savedText ? `${savedText} ${unit}` : t('profile.notSet')}
-        onPress={openSheet}
+        onPress={() => setIsEditing(true)}
       />
-      <Sheet isVisible={isEditing} title={title} onClose={() => setIsEditing(false)}>
-        <TextField
-          autoFocus
-          selectTextOnFocus
-          inputMode="decimal"
-          maxLength={12}
-          label={t(`profile.fieldLabels.${measure.unit}`)}
-          hint={t(`profile.measures.${field}.hint`)}
-          unit={unit}
-          value={form.values.text}
-          error={form.touched.text && form.errors.text}
-          onChangeText={form.handleChange('text')}
-          onSubmitEditing={form.submitForm}
-        />
-        <Button label={t('common.save')} onPress={form.submitForm} />
-      </Sheet>
+      <FormSheet
+        isVisible={isEditing}
+        title={title}
+        initialValues={{text: savedText}}
+        validationSchema={object({text: createNumberSchema(measure)})}
+        onSubmit={saveMeasure}
+        onClose={() => setIsEditing(false)}>
+        {form => (
+          <>
+            <TextField
+              autoFocus
+              selectTextOnFocus
+              inputMode="decimal"
+              maxLength={12}
+              label={t(`profile.fieldLabels.${measure.unit}`)}
+              hint={t(`profile.measures.${field}.hint`)}
+              unit={unit}
+              value={form.values.text}
+              error={form.touched.text && form.errors.text}
+              onChangeText={form.handleChange('text')}
+              onSubmitEditing={form.submitForm}
+            />
+            <Button label={t('common.save')} onPress={form.submitForm} />
+          </>
+        )}
+      </FormSheet>
     </>
   );
 }

@@ -1,4 +1,4 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {createTestCore} from '../../../dev/testing/createTestCore';
 import {actAndFlush, pressControl, renderApp} from '../../../dev/testing/renderApp';
 import {editProfile} from '../../core/profile/profile.thunks';
@@ -63,4 +63,28 @@ test('saving a rounded value unchanged keeps the stored one', async () => {
   await saveMeasure(/^Weekly goal/, 'Miles per week', '12.4');
 
   expect(getProfile().weeklyGoalM).toBe(20_000);
+});
+
+describe('closing a sheet with typed text', () => {
+  beforeEach(async () => {
+    await renderProfile();
+    await pressControl(/^Weekly goal/);
+    await actAndFlush(() => fireEvent.changeText(screen.getByDisplayValue('20'), '35'));
+    await pressControl('Close');
+  });
+
+  test('keeps the text after "Keep editing"', async () => {
+    await pressControl('Keep editing');
+
+    expect(screen.getByDisplayValue('35')).toBeOnTheScreen();
+  });
+
+  test('starts from the stored value after "Discard"', async () => {
+    await pressControl('Discard');
+    await waitFor(() => expect(screen.queryByDisplayValue('35')).toBeNull());
+
+    await pressControl(/^Weekly goal/);
+
+    expect(await screen.findByDisplayValue('20')).toBeOnTheScreen();
+  });
 });

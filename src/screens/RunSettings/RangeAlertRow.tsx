@@ -1,11 +1,11 @@
-import {Formik, type FormikValues} from 'formik';
+import type {FormikValues} from 'formik';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {AnyObjectSchema} from 'yup';
 import {Button} from '../../components/Button';
+import {FormSheet} from '../../components/FormSheet';
 import type {IconName} from '../../components/Icon';
 import {ListRow} from '../../components/ListRow';
-import {Sheet} from '../../components/Sheet';
 
 interface RangeAlertRowProps<Values> {
   icon: IconName;
@@ -41,23 +41,27 @@ export function RangeAlertRow<Values extends FormikValues>(props: RangeAlertRowP
         value={t(rangeText ? 'runSettings.alerts.on' : 'runSettings.alerts.off')}
         onPress={() => setIsEditing(true)}
       />
-      <Sheet isVisible={isEditing} title={title} onClose={() => setIsEditing(false)}>
-        <Formik initialValues={initialValues} validationSchema={schema} onSubmit={applyValues}>
-          {({submitForm}) => (
-            <>
-              {children}
-              <Button label={t('common.save')} onPress={submitForm} />
-            </>
-          )}
-        </Formik>
-        {rangeText && (
-          <Button
-            variant="dangerText"
-            label={t('runSettings.alerts.turnOff')}
-            onPress={() => applyValues(null)}
-          />
+      <FormSheet
+        isVisible={isEditing}
+        title={title}
+        initialValues={initialValues}
+        validationSchema={schema}
+        onSubmit={applyValues}
+        onClose={() => setIsEditing(false)}>
+        {({submitForm}) => (
+          <>
+            {children}
+            <Button label={t('common.save')} onPress={submitForm} />
+            {rangeText && (
+              <Button
+                variant="dangerText"
+                label={t('runSettings.alerts.turnOff')}
+                onPress={() => applyValues(null)}
+              />
+            )}
+          </>
         )}
-      </Sheet>
+      </FormSheet>
     </>
   );
 }

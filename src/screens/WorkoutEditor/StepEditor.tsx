@@ -1,36 +1,29 @@
-import {FormikProvider, useFormik} from 'formik';
+import {useFormikContext} from 'formik';
 import {useTranslation} from 'react-i18next';
-import {lazy} from 'yup';
 import {Button} from '../../components/Button';
 import {SegmentedControl} from '../../components/SegmentedControl';
 import {SwitchRow} from '../../components/SwitchRow';
 import {Text} from '../../components/Text';
 import {TextField} from '../../components/TextField';
 import {ClockField, PaceRangeFields} from '../../components/workout/ClockField';
-import type {WorkoutStep} from '../../domain/workouts/workout';
 import {useUnits} from '../../hooks/useUnits';
-import {createStepSchema, parseStepValues, toStepValues} from './stepForm';
+import type {StepValues} from './stepForm';
 
 const END_TYPES = ['distance', 'time', 'lap'] as const;
 
 interface StepEditorProps {
-  step: WorkoutStep;
-  onSubmit(step: WorkoutStep): void;
   /** Absent for a step that a workout cannot do without. */
   onRemove?(): void;
 }
 
-export function StepEditor({step, onSubmit, onRemove}: StepEditorProps) {
+/** The fields and buttons of the enclosing step form. */
+export function StepEditor({onRemove}: StepEditorProps) {
   const {t} = useTranslation();
   const units = useUnits();
-  const form = useFormik({
-    initialValues: toStepValues(step, units),
-    validationSchema: lazy(createStepSchema),
-    onSubmit: values => onSubmit(parseStepValues(values, units)),
-  });
+  const form = useFormikContext<StepValues>();
   const {values, errors, touched, setFieldValue} = form;
   return (
-    <FormikProvider value={form}>
+    <>
       <SegmentedControl
         label={t('workouts.step.endsBy')}
         options={END_TYPES.map(value => ({value, label: t(`workouts.step.ends.${value}`)}))}
@@ -75,6 +68,6 @@ export function StepEditor({step, onSubmit, onRemove}: StepEditorProps) {
       {onRemove && (
         <Button variant="dangerText" label={t('workouts.step.remove')} onPress={onRemove} />
       )}
-    </FormikProvider>
+    </>
   );
 }

@@ -1,13 +1,15 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {lazy} from 'yup';
+import {FormSheet} from '../../components/FormSheet';
 import {ListRow} from '../../components/ListRow';
-import {Sheet} from '../../components/Sheet';
 import {STEP_STYLES} from '../../components/workout/stepStyles';
 import {DEFAULT_BLOCK, DEFAULT_PLAN} from '../../domain/workouts/presets';
 import type {StepKind, WorkoutStep} from '../../domain/workouts/workout';
 import {useUnits} from '../../hooks/useUnits';
 import {formatStep} from '../../utils/formatWorkout';
 import {StepEditor} from './StepEditor';
+import {createStepSchema, parseStepValues, toStepValues} from './stepForm';
 
 const DEFAULT_STEPS = {...DEFAULT_PLAN, ...DEFAULT_BLOCK};
 
@@ -38,13 +40,17 @@ export function StepRow({kind, step, onChange}: StepRowProps) {
         subtitle={step ? formatStep(step, units) : t('workouts.editor.noStep')}
         onPress={() => setIsEditing(true)}
       />
-      <Sheet isVisible={isEditing} title={title} onClose={() => setIsEditing(false)}>
-        <StepEditor
-          step={step ?? DEFAULT_STEPS[kind]}
-          onSubmit={applyStep}
-          onRemove={step && kind !== 'work' ? () => applyStep(null) : undefined}
-        />
-      </Sheet>
+      <FormSheet
+        isVisible={isEditing}
+        title={title}
+        initialValues={toStepValues(step ?? DEFAULT_STEPS[kind], units)}
+        validationSchema={lazy(createStepSchema)}
+        onSubmit={values => applyStep(parseStepValues(values, units))}
+        onClose={() => setIsEditing(false)}>
+        {() => (
+          <StepEditor onRemove={step && kind !== 'work' ? () => applyStep(null) : undefined} />
+        )}
+      </FormSheet>
     </>
   );
 }

@@ -46,3 +46,24 @@ test('leaving with unsaved changes asks first', async () => {
 
   expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
 });
+
+test('closing an edited step asks first', async () => {
+  await openEditor('workout-1');
+  await pressControl(/^Run, 400 m/);
+  await actAndFlush(() => fireEvent.changeText(screen.getByDisplayValue('400'), '800'));
+
+  await pressControl('Close');
+
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+test('a double tap on Remove removes one block', async () => {
+  await openEditor('workout-1');
+  await pressControl('Add a block');
+  await pressControl('Add a block');
+
+  await pressControl('Remove block 1');
+  await pressControl('Remove block 1');
+
+  expect(screen.getAllByRole('heading', {name: /^Block/})).toHaveLength(2);
+});

@@ -19,6 +19,7 @@ import {
   type Workout,
 } from '../../domain/workouts/workout';
 import {useCore} from '../../hooks/useCore';
+import {useDoubleTapGuard} from '../../hooks/useDoubleTapGuard';
 import {useUnits} from '../../hooks/useUnits';
 import type {RootScreenProps} from '../../navigation/routes';
 import {scaleSize} from '../../theme';
@@ -45,6 +46,8 @@ export function WorkoutEditorScreen({navigation, route}: RootScreenProps<'Workou
   const core = useCore();
   const units = useUnits();
   const [initialValues] = useState(() => createDraft(core, route.params.workoutId));
+  // The next block's remove button moves under the finger.
+  const guardTap = useDoubleTapGuard();
   const [isSaved, setIsSaved] = useState(false);
   const {values, dirty, setFieldValue, submitForm} = useFormik({
     initialValues,
@@ -57,7 +60,7 @@ export function WorkoutEditorScreen({navigation, route}: RootScreenProps<'Workou
   });
   const {blocks} = values;
 
-  // Leaves on the render after saving, when the discard prompt has let go of the screen.
+  // Leaves on the render after saving, when `DiscardDraftDialog` no longer blocks navigation.
   useEffect(() => {
     if (isSaved) {
       showToast(t('workouts.saved'), 'success');
@@ -102,7 +105,7 @@ export function WorkoutEditorScreen({navigation, route}: RootScreenProps<'Workou
           number={index + 1}
           block={block}
           onChange={changedBlock => setFieldValue(`blocks.${index}`, changedBlock)}
-          onRemove={blocks.length > 1 ? () => removeBlock(index) : undefined}
+          onRemove={blocks.length > 1 ? () => guardTap(() => removeBlock(index)) : undefined}
         />
       ))}
       {blocks.length < MAX_BLOCK_COUNT && (
@@ -121,11 +124,7 @@ export function WorkoutEditorScreen({navigation, route}: RootScreenProps<'Workou
           onChange={step => setFieldValue('coolDown', step)}
         />
       </Card>
-      <DiscardDraftDialog
-        hasDraft={dirty && !isSaved}
-        title={t('workouts.editor.discardTitle')}
-        message={t('workouts.editor.discardMessage')}
-      />
+      <DiscardDraftDialog hasDraft={dirty && !isSaved} />
     </Screen>
   );
 }

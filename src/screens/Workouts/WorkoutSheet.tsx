@@ -33,35 +33,41 @@ export function WorkoutSheet({workout, isPreset, isVisible, onClose}: WorkoutShe
     navigation.navigate('WorkoutEditor', {workoutId: workout.id});
   }
 
+  function requestDeletion() {
+    onClose();
+    setIsDeleting(true);
+  }
+
   function confirmDeletion() {
     setIsDeleting(false);
-    onClose();
     dispatch(deleteWorkout(workout.id));
     showToast(t('workouts.deleted'), 'success');
   }
 
   return (
-    <Sheet isVisible={isVisible} title={workout.name} onClose={onClose}>
-      <WorkoutProfile plan={workout} height={scaleSize(52)} />
-      <WorkoutSteps plan={workout} />
-      <ModePicker />
-      <StartRunButton workout={workout} label={t('workouts.start')} onLeave={onClose} />
-      <View style={styles.actions}>
-        <Button
-          variant="text"
-          icon="pencil-outline"
-          label={t(isPreset ? 'workouts.copy' : 'workouts.edit')}
-          onPress={openEditor}
-        />
-        {!isPreset && (
+    <>
+      <Sheet isVisible={isVisible} title={workout.name} onClose={onClose}>
+        <WorkoutProfile plan={workout} height={scaleSize(52)} />
+        <WorkoutSteps plan={workout} />
+        <ModePicker />
+        <StartRunButton workout={workout} label={t('workouts.start')} onLeave={onClose} />
+        <View style={styles.actions}>
           <Button
-            variant="dangerText"
-            icon="trash-can-outline"
-            label={t('common.delete')}
-            onPress={() => setIsDeleting(true)}
+            variant="text"
+            icon="pencil-outline"
+            label={t(isPreset ? 'workouts.copy' : 'workouts.edit')}
+            onPress={openEditor}
           />
-        )}
-      </View>
+          {!isPreset && (
+            <Button
+              variant="dangerText"
+              icon="trash-can-outline"
+              label={t('common.delete')}
+              onPress={requestDeletion}
+            />
+          )}
+        </View>
+      </Sheet>
       <Dialog
         isVisible={isDeleting}
         icon="trash-can-outline"
@@ -74,7 +80,7 @@ export function WorkoutSheet({workout, isPreset, isVisible, onClose}: WorkoutShe
         ]}
         onClose={() => setIsDeleting(false)}
       />
-    </Sheet>
+    </>
   );
 }
 

@@ -1,17 +1,17 @@
-import {useFormik} from 'formik';
+import type {FormikConfig} from 'formik';
 import {useTranslation} from 'react-i18next';
 import {object, string} from 'yup';
 import {KNOWN_DISTANCE_RANGE_M, TRACK_LAP_M} from '../../domain/calibration/calibrationFactor';
 import {useAppSelector, useCore} from '../../hooks/useCore';
 import {createNumberSchema, parseNumber} from '../../utils/parseNumber';
 
-interface DistanceValues {
+export interface DistanceValues {
   kind: 'trackLap' | 'custom';
   customText: string;
 }
 
 /** Submitting sets the calibration's known distance and then calls `onSubmit`. */
-export function useDistanceForm(onSubmit: () => void) {
+export function useDistanceFormConfig(onSubmit: () => void): FormikConfig<DistanceValues> {
   const {t} = useTranslation();
   const {calibration} = useCore();
   const knownDistanceM = useAppSelector(state => state.calibration.knownDistanceM);
@@ -20,7 +20,7 @@ export function useDistanceForm(onSubmit: () => void) {
     rangeMessage: t('calibration.distance.outOfRange'),
   });
 
-  return useFormik<DistanceValues>({
+  return {
     initialValues:
       knownDistanceM === TRACK_LAP_M
         ? {kind: 'trackLap', customText: ''}
@@ -35,7 +35,5 @@ export function useDistanceForm(onSubmit: () => void) {
         onSubmit();
       }
     },
-  });
+  };
 }
-
-export type DistanceForm = ReturnType<typeof useDistanceForm>;
