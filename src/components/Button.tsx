@@ -12,8 +12,6 @@ const VARIANTS = {
   /** A text button on a tinted background. */
   link: {background: 'transparent', foreground: 'primaryStrong'},
   dangerText: {background: 'transparent', foreground: 'error'},
-  onDark: {background: 'darkSurface', foreground: 'onDark'},
-  accent: {background: 'accent', foreground: 'text'},
 } as const satisfies Record<string, {background: ColorName; foreground: ColorName}>;
 
 export type ButtonVariant = keyof typeof VARIANTS;

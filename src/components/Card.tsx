@@ -5,20 +5,24 @@ import {Text} from './Text';
 
 export interface CardProps extends ViewProps {
   title?: string;
-  /** Drawn opposite the title. A string is drawn as a caption. */
+  /** Drawn opposite the title. A string is a caption, which moves below a title that needs the room. */
   accessory?: ReactNode;
 }
 
 /** Stacks its children with a gap of `spacing.md`. */
 export function Card({title, accessory, children, style, ...viewProps}: CardProps) {
+  const hasCaption = typeof accessory === 'string';
   return (
     <View {...viewProps} style={[styles.card, style]}>
       {title !== undefined && (
-        <View style={styles.header}>
-          <Text role="heading" variant="heading" style={styles.title}>
+        <View style={[styles.header, hasCaption && styles.wrappingHeader]}>
+          <Text
+            role="heading"
+            variant="heading"
+            style={hasCaption ? styles.captionedTitle : styles.title}>
             {title}
           </Text>
-          {typeof accessory === 'string' ? (
+          {hasCaption ? (
             <Text variant="caption" color="textSecondary">
               {accessory}
             </Text>
@@ -41,6 +45,8 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
     boxShadow: shadows.card,
   },
-  header: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
+  header: {flexDirection: 'row', alignItems: 'center', columnGap: spacing.sm},
+  wrappingHeader: {flexWrap: 'wrap'},
   title: {flex: 1},
+  captionedTitle: {flexGrow: 1, flexShrink: 1},
 });

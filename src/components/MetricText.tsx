@@ -35,6 +35,35 @@ function getCharacterWidth(character: string, isLive: boolean) {
   return CHARACTER_WIDTHS[character] ?? OTHER_CHARACTER_WIDTH;
 }
 
+interface FigureStyle {
+  variant: TextVariant;
+  color: ColorName;
+  fontSize: number;
+  lineHeight: number;
+}
+
+function FigureText({text, variant, color, ...style}: FigureStyle & {text: string}) {
+  return (
+    <Text allowFontScaling={false} variant={variant} color={color} style={style}>
+      {text}
+    </Text>
+  );
+}
+
+/** Memoized, because a packet usually changes only a figure's last digit. */
+const CharacterCell = memo(function CharacterCell({
+  character,
+  ...style
+}: FigureStyle & {character: string}) {
+  return (
+    <View style={[styles.cell, {width: getCharacterWidth(character, true) * style.fontSize}]}>
+      <View style={[styles.cell, {width: style.fontSize}]}>
+        <FigureText text={character} {...style} />
+      </View>
+    </View>
+  );
+});
+
 export interface MetricTextProps {
   value: string;
   /** Drawn small after the value. */
@@ -75,23 +104,12 @@ export const MetricText = memo(function MetricText({
   const fullWidth = Math.ceil(widthEm * fullSize) + ROUNDING_MARGIN;
   const fittedSize = Math.max(1, Math.min(fullSize, (availableWidth - ROUNDING_MARGIN) / widthEm));
   const lineHeight = Math.round((fullSize * variantStyle.lineHeight) / variantStyle.fontSize);
+  const textStyle = {variant, color, fontSize: fittedSize, lineHeight};
   const valueWithUnit = unit ? `${value} ${unit}` : value;
 
   function handleLayout({nativeEvent: {layout}}: LayoutChangeEvent) {
     const isConstrained = layout.width > 0 && layout.width < fullWidth - 1;
     setAvailableWidth(isConstrained ? layout.width : Infinity);
-  }
-
-  function renderText(text: string) {
-    return (
-      <Text
-        allowFontScaling={false}
-        variant={variant}
-        color={color}
-        style={{fontSize: fittedSize, lineHeight}}>
-        {text}
-      </Text>
-    );
   }
 
   return (
@@ -104,15 +122,13 @@ export const MetricText = memo(function MetricText({
       <View onLayout={handleLayout} style={[styles.value, {width: fullWidth}]}>
         {isLive ? (
           characters.map((character, index) => (
-            <View
-              key={index}
-              style={[styles.cell, {width: getCharacterWidth(character, true) * fittedSize}]}>
-              <View style={[styles.glyph, {width: fittedSize}]}>{renderText(character)}</View>
-            </View>
+            <CharacterCell key={index} character={character} {...textStyle} />
           ))
         ) : (
           // The spare width keeps a figure on one line until its first layout has been measured.
-          <View style={{width: fullWidth * 2}}>{renderText(value)}</View>
+          <View style={{width: fullWidth * 2}}>
+            <FigureText text={value} {...textStyle} />
+          </View>
         )}
       </View>
       {unit ? (
@@ -128,5 +144,4 @@ const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'baseline', gap: spacing.xxs, maxWidth: '100%'},
   value: {flexDirection: 'row', flexShrink: 1, overflow: 'hidden'},
   cell: {alignItems: 'center'},
-  glyph: {alignItems: 'center'},
 });

@@ -5,7 +5,7 @@ import BottomSheet from 'react-native-raw-bottom-sheet';
 import {useReducedMotion} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useModalPresence, waitForModalDismissal} from '../hooks/useModalPresence';
-import {colors, radii, spacing} from '../theme';
+import {colors, MAX_FONT_SCALE, radii, spacing} from '../theme';
 import {DiscardDialog} from './DiscardDialog';
 import {IconButton} from './IconButton';
 import {Text} from './Text';
@@ -43,17 +43,28 @@ interface SheetProps {
   hasDraft?: boolean;
   /** False when the content is a list that scrolls by itself. */
   isScrollable?: boolean;
+  /** The main action, pinned under content that may have to scroll. */
+  footer?: ReactNode;
   children: ReactNode;
 }
 
 /** A bottom sheet as tall as its content, which is mounted only while the sheet is open. */
 export function Sheet(props: SheetProps) {
-  const {isVisible, title, onClose, hasDraft = false, isScrollable = true, children} = props;
+  const {
+    isVisible,
+    title,
+    onClose,
+    hasDraft = false,
+    isScrollable = true,
+    footer,
+    children,
+  } = props;
   const {t} = useTranslation();
   const isPresented = useModalPresence(isVisible);
   const slideStyle = useSlideStyle(isPresented);
   const insets = useSafeAreaInsets();
-  const contentStyle = [styles.content, {paddingBottom: insets.bottom + spacing.xl}];
+  const bottomStyle = {paddingBottom: insets.bottom + spacing.xl};
+  const contentStyle = [styles.content, footer ? styles.contentAboveFooter : bottomStyle];
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const requestClose = hasDraft && isVisible ? () => setIsConfirmingDiscard(true) : onClose;
   // The library's drag handler keeps the callback of its first render.
@@ -88,7 +99,11 @@ export function Sheet(props: SheetProps) {
         draggableIcon: styles.handle,
       }}>
       <View style={styles.header}>
-        <Text role="heading" variant="title" style={styles.title}>
+        <Text
+          role="heading"
+          variant="title"
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          style={styles.title}>
           {title}
         </Text>
         <IconButton
@@ -105,6 +120,7 @@ export function Sheet(props: SheetProps) {
       ) : (
         <View style={[contentStyle, styles.shrinking]}>{children}</View>
       )}
+      {footer ? <View style={[styles.footer, bottomStyle]}>{footer}</View> : null}
       <DiscardDialog
         isVisible={isConfirmingDiscard}
         onKeep={() => setIsConfirmingDiscard(false)}
@@ -132,5 +148,13 @@ const styles = StyleSheet.create({
   },
   title: {flex: 1},
   content: {gap: spacing.md, paddingTop: spacing.sm, paddingHorizontal: spacing.xl},
+  contentAboveFooter: {paddingBottom: spacing.sm},
+  footer: {
+    gap: spacing.sm,
+    paddingTop: spacing.md,
+    paddingHorizontal: spacing.xl,
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
+  },
   shrinking: {flexShrink: 1},
 });

@@ -4,7 +4,6 @@ import {selectIsLocationLost} from '../recording/recording.selectors';
 import type {RootState} from '../rootReducer';
 
 export type RunNotice =
-  | 'saveFailed'
   | 'writeFailed'
   | 'bluetoothOff'
   | 'bluetoothDenied'
@@ -19,7 +18,7 @@ export type RunNotice =
 export function selectRunNotice(state: RootState): RunNotice | null {
   const run = state.recording.activeRun;
   if (!run || run.phase === 'saving') {
-    return state.recording.hasSaveFailed ? 'saveFailed' : null;
+    return null;
   }
   const lostPods = run.pods.filter(({id}) => selectPodStatus(state, id).connection !== 'connected');
   const notices: [RunNotice, boolean][] = [

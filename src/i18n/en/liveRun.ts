@@ -4,6 +4,7 @@ export const liveRun = {
   contact: 'Contact time',
   flight: 'Flight time',
   oscillation: 'Vertical oscillation',
+  oscillationShort: 'Oscillation',
   balance: 'Balance',
   balanceUnit: '% left / right',
   balanceShortUnit: 'L/R',
@@ -23,7 +24,6 @@ export const liveRun = {
   gps: {off: 'Pod only', searching: 'Locating', ready: 'GPS', lost: 'No GPS'},
   route: {label: 'Your route so far', waiting: 'Your route appears when GPS is found'},
   banners: {
-    saveFailed: 'Couldn’t save your run. Free up space, then try again.',
     writeFailed: 'Still recording, but can’t save. Free up space on your phone.',
     bluetoothOff: 'Bluetooth is off. Turn it on and your distance catches up.',
     bluetoothDenied: 'Allow Bluetooth in Settings and your distance catches up.',
@@ -56,10 +56,24 @@ export const liveRun = {
   backBlocked: 'To leave, finish your run first.',
   keepRunning: 'Back to my run',
   confirmStop: {title: 'Finish this run?', finish: 'Finish run'},
+  discardTitle: 'Discard this run?',
+  discard: 'Discard run',
+  endingFailure: {
+    finishRun: {
+      title: 'Couldn’t save your run',
+      message:
+        'Your {{distance}} in {{time}} is still here, but your phone may be full. Leave Instep open, delete a few photos or apps, then try again.',
+    },
+    discardRun: {
+      title: 'Couldn’t discard your run',
+      message: 'Your phone may be full. Delete a few photos or apps, then try again.',
+    },
+    discardMessage: 'Your {{distance}} in {{time}} will be gone for good.',
+    keep: 'Keep my run',
+    confirm: 'Discard for good',
+  },
   tooShort: {
-    title: 'Discard this run?',
     message: 'It’s under a minute, or under 50 meters.',
-    discard: 'Discard run',
     save: 'Save anyway',
   },
   distanceMissing: {

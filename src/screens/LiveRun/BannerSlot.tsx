@@ -6,7 +6,7 @@ import {Text} from '../../components/Text';
 import {selectRunNotice, type RunNotice} from '../../core/runStatus/runNotice.selectors';
 import {useAppSelector, useCore} from '../../hooks/useCore';
 import {useUnits} from '../../hooks/useUnits';
-import {colors, radii, sizes, spacing, type ColorName} from '../../theme';
+import {colors, radii, scaleSize, spacing, type ColorName} from '../../theme';
 import {
   formatDistanceWithUnit,
   formatDuration,
@@ -15,11 +15,10 @@ import {
 import {useLiveValue} from './useLiveValue';
 
 const LAP_SUMMARY_DURATION_MS = 6000;
-/** A longer text needs a smaller size to fit two lines on a narrow phone. */
-const MAX_SHORT_TEXT_LENGTH = 40;
+/** A longer text needs a smaller size to fit a narrow phone, on two lines at most. */
+const MAX_SHORT_TEXT_LENGTH = 30;
 
 const NOTICE_STYLES: Record<RunNotice, {icon: IconName; color: ColorName}> = {
-  saveFailed: {icon: 'content-save-alert-outline', color: 'liveStop'},
   writeFailed: {icon: 'content-save-alert-outline', color: 'liveStop'},
   bluetoothOff: {icon: 'bluetooth-off', color: 'liveBanner'},
   bluetoothDenied: {icon: 'bluetooth-off', color: 'liveBanner'},
@@ -84,7 +83,7 @@ export function BannerSlot() {
   const lapSummary = useLapSummary();
   return (
     <View style={styles.slot}>
-      {lapSummary && notice !== 'saveFailed' ? (
+      {lapSummary ? (
         <LiveBanner text={lapSummary} icon="flag-variant" color="surface" />
       ) : (
         notice && <LiveBanner text={t(`liveRun.banners.${notice}`)} {...NOTICE_STYLES[notice]} />
@@ -94,16 +93,16 @@ export function BannerSlot() {
 }
 
 const styles = StyleSheet.create({
-  slot: {height: sizes.touchTarget, marginHorizontal: spacing.md},
+  slot: {height: scaleSize(54), marginHorizontal: spacing.md},
   banner: {
     flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
-    paddingHorizontal: spacing.md,
-    borderRadius: radii.pill,
+    paddingHorizontal: spacing.lg,
+    borderRadius: radii.tile,
   },
-  text: {flexShrink: 1, fontSize: 15, lineHeight: 19},
-  longText: {fontSize: 13, lineHeight: 17},
+  text: {flexShrink: 1, fontSize: scaleSize(15), lineHeight: 19},
+  longText: {fontSize: scaleSize(13), lineHeight: scaleSize(17)},
 });

@@ -12,6 +12,7 @@ import {useAppSelector} from '../../hooks/useCore';
 import {useKeepAwake} from '../../hooks/useKeepAwake';
 import {gradients, spacing} from '../../theme';
 import {BannerSlot} from './BannerSlot';
+import {EndingFailure} from './EndingFailure';
 import {FigurePages} from './FigurePages';
 import {PaceHero} from './PaceHero';
 import {RunControls} from './RunControls';
@@ -22,6 +23,7 @@ import {useStopFlow} from './useStopFlow';
 function ActiveRunView() {
   const insets = useSafeAreaInsets();
   const stopFlow = useStopFlow();
+  const hasSaveFailed = useAppSelector(state => state.recording.hasSaveFailed);
   useKeepAwake();
   return (
     <View
@@ -30,10 +32,16 @@ function ActiveRunView() {
         {paddingTop: insets.top, paddingBottom: Math.max(insets.bottom, spacing.sm)},
       ]}>
       <StatusRow />
-      <BannerSlot />
-      <PaceHero />
-      <FigurePages />
-      <RunControls stopFlow={stopFlow} />
+      {hasSaveFailed ? (
+        <EndingFailure stopFlow={stopFlow} />
+      ) : (
+        <>
+          <BannerSlot />
+          <PaceHero />
+          <FigurePages />
+          <RunControls stopFlow={stopFlow} />
+        </>
+      )}
       <StopDialogs stopFlow={stopFlow} />
     </View>
   );

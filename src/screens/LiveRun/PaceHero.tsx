@@ -5,15 +5,16 @@ import {MetricText} from '../../components/MetricText';
 import {Text} from '../../components/Text';
 import {useLayoutSize} from '../../hooks/useLayoutSize';
 import {useUnits} from '../../hooks/useUnits';
-import {colors, MAX_FONT_SCALE, radii, spacing, typography} from '../../theme';
+import {colors, radii, spacing, typography} from '../../theme';
 import {formatPace, getLongPaceUnit, NO_VALUE} from '../../utils/formatFigures';
 import {formatPaceRange} from '../../utils/formatWorkout';
 import {LiveRoute} from './LiveRoute';
 import {StepPanel} from './StepPanel';
 import {useLiveValue} from './useLiveValue';
 
+const MAX_CAPTION_FONT_SCALE = 1.1;
 /** The label above the pace and the unit below it. */
-const CAPTIONS_HEIGHT = 44;
+const CAPTIONS_HEIGHT = 2 * typography.body.lineHeight * MAX_CAPTION_FONT_SCALE;
 const MIN_PACE_FONT_SIZE = 32;
 const SPLIT_PACE_FONT_SIZE = typography.hero.fontSize * 0.62;
 
@@ -25,7 +26,7 @@ const PACE_STATUS_STYLES = {
 
 function Caption({text}: {text: string}) {
   return (
-    <Text color="onDarkSecondary" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+    <Text color="onDarkSecondary" maxFontSizeMultiplier={MAX_CAPTION_FONT_SCALE}>
       {text}
     </Text>
   );
@@ -41,7 +42,7 @@ function PaceStatus() {
   return (
     <View style={[styles.status, {backgroundColor: color}]}>
       <Icon name={icon} size={16} />
-      <Text variant="bodyStrong" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+      <Text variant="bodyStrong" maxFontSizeMultiplier={MAX_CAPTION_FONT_SCALE}>
         {t(`liveRun.step.paceStatus.${status}`)}
       </Text>
     </View>

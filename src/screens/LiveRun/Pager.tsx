@@ -6,6 +6,7 @@ import {scheduleOnRN} from 'react-native-worklets';
 import {Touchable} from '../../components/Touchable';
 import {useLayoutSize} from '../../hooks/useLayoutSize';
 import {colors, radii, sizes, spacing} from '../../theme';
+import {IsOnScreenContext} from './useLiveValue';
 
 const SNAP_DURATION_MS = 220;
 /** A released swipe is projected this far ahead at its velocity, so that a flick turns the page. */
@@ -20,6 +21,7 @@ export interface Page {
 export function Pager({pages}: {pages: Page[]}) {
   const [{width}, handleLayout] = useLayoutSize();
   const [pageIndex, setPageIndex] = useState(0);
+  const [isSwiping, setIsSwiping] = useState(false);
   // In pages, so 0.5 is halfway between the first two.
   const position = useSharedValue(0);
   const lastIndex = pages.length - 1;
@@ -28,11 +30,16 @@ export function Pager({pages}: {pages: Page[]}) {
     const boundedIndex = Math.min(lastIndex, Math.max(0, index));
     position.set(withTiming(boundedIndex, {duration: SNAP_DURATION_MS}));
     setPageIndex(boundedIndex);
+    setIsSwiping(false);
   }
 
   const swipeGesture = usePanGesture({
     testID: 'page-swipe',
     activeOffsetX: [-12, 12],
+    onActivate: () => {
+      'worklet';
+      scheduleOnRN(setIsSwiping, true);
+    },
     onUpdate: ({translationX}) => {
       'worklet';
       position.set(Math.min(lastIndex, Math.max(0, pageIndex - translationX / width)));
@@ -56,7 +63,9 @@ export function Pager({pages}: {pages: Page[]}) {
           <Animated.View style={[styles.strip, {width: `${pages.length * 100}%`}, stripStyle]}>
             {pages.map(({label, content}, index) => (
               <View key={label} aria-hidden={index !== pageIndex} style={styles.page}>
-                {content}
+                <IsOnScreenContext value={isSwiping || index === pageIndex}>
+                  {content}
+                </IsOnScreenContext>
               </View>
             ))}
           </Animated.View>

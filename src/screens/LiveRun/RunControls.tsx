@@ -1,9 +1,9 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
-import {Button} from '../../components/Button';
-import {useAppSelector, useCore} from '../../hooks/useCore';
+import {ActivityIndicator, StyleSheet, View} from 'react-native';
+import {Text} from '../../components/Text';
+import {useCore} from '../../hooks/useCore';
 import {useDoubleTapGuard} from '../../hooks/useDoubleTapGuard';
-import {spacing, typography} from '../../theme';
+import {colors, spacing, typography} from '../../theme';
 import {MAIN_CONTROL_SIZE, RoundControl} from './RoundControl';
 import {StopControl} from './StopControl';
 import {useLiveValue} from './useLiveValue';
@@ -25,7 +25,6 @@ export function RunControls({stopFlow}: {stopFlow: StopFlow}) {
   const {recording} = useCore();
   const phase = useLiveValue(run => run.phase);
   const hasStep = useLiveValue(run => run.figures.stepProgress !== null);
-  const hasSaveFailed = useAppSelector(state => state.recording.hasSaveFailed);
   const isPaused = phase === 'paused';
   const markLap = useControlPress(() => recording.markLap());
   const togglePause = useControlPress(() =>
@@ -35,12 +34,10 @@ export function RunControls({stopFlow}: {stopFlow: StopFlow}) {
   if (phase === 'saving') {
     return (
       <View style={[styles.controls, styles.saving]}>
-        <Button
-          variant={hasSaveFailed ? 'accent' : 'onDark'}
-          label={t(hasSaveFailed ? 'common.tryAgain' : 'liveRun.controls.saving')}
-          isLoading={!hasSaveFailed}
-          onPress={stopFlow.retryEnding}
-        />
+        <ActivityIndicator aria-hidden color={colors.onDark} />
+        <Text role="status" variant="heading" color="onDark">
+          {t('liveRun.controls.saving')}
+        </Text>
       </View>
     );
   }
@@ -69,5 +66,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xl,
   },
   row: {flexDirection: 'row', alignItems: 'flex-end'},
-  saving: {justifyContent: 'center'},
+  saving: {flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: spacing.sm},
 });

@@ -60,7 +60,7 @@ function PodChip({pod: {id, side, batteryPct}}: {pod: Pod}) {
 export function StatusRow() {
   const {t} = useTranslation();
   const mode = useLiveValue(run => run.mode);
-  const title = useLiveValue(run => run.workoutName ?? t(`common.modes.${run.mode}`));
+  const workoutName = useLiveValue(run => run.workoutName);
   const isRunning = useLiveValue(run => run.phase !== 'saving');
   const gpsStatus = useAppSelector(selectGpsStatus);
   const pods = useAppSelector(selectPairedPods);
@@ -74,7 +74,7 @@ export function StatusRow() {
         numberOfLines={1}
         maxFontSizeMultiplier={MAX_CHIP_FONT_SCALE}
         style={styles.title}>
-        {title}
+        {workoutName ?? (mode && t(`common.modes.${mode}`))}
       </Text>
       {mode === 'outdoor' && isRunning && (
         <StatusChip text={gpsText} label={gpsText} color={GPS_COLORS[gpsStatus]} />

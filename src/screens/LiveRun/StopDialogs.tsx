@@ -1,29 +1,23 @@
 import {useTranslation} from 'react-i18next';
 import {Dialog} from '../../components/Dialog';
 import {useCore} from '../../hooks/useCore';
-import {useUnits} from '../../hooks/useUnits';
-import {formatDistanceWithUnit, formatDuration} from '../../utils/formatFigures';
 import {useLiveValue} from './useLiveValue';
+import {useRunTotals} from './useRunTotals';
 import type {StopFlow} from './useStopFlow';
 
 function RecoveryDialog({stopFlow}: {stopFlow: StopFlow}) {
   const {t} = useTranslation();
   const {recording} = useCore();
-  const units = useUnits();
-  const message = useLiveValue(({phase, pauseReason, figures}) =>
-    phase === 'paused' && pauseReason === 'recovery'
-      ? t('liveRun.recovery.message', {
-          distance: formatDistanceWithUnit(figures.distanceM, units),
-          time: formatDuration(Math.floor(figures.durationS)),
-        })
-      : undefined,
+  const totals = useRunTotals();
+  const isRecovering = useLiveValue(
+    run => run.phase === 'paused' && run.pauseReason === 'recovery',
   );
   return (
     <Dialog
-      isVisible={message !== undefined && stopFlow.prompt === null}
+      isVisible={isRecovering === true && stopFlow.prompt === null}
       icon="backup-restore"
       title={t('liveRun.recovery.title')}
-      message={message}
+      message={totals && t('liveRun.recovery.message', totals)}
       actions={[
         {label: t('liveRun.controls.resume'), onPress: () => recording.resumeRun()},
         {
@@ -70,10 +64,10 @@ export function StopDialogs({stopFlow}: {stopFlow: StopFlow}) {
         isVisible={prompt === 'tooShort'}
         icon="timer-sand"
         tone="warning"
-        title={t('liveRun.tooShort.title')}
+        title={t('liveRun.discardTitle')}
         message={t('liveRun.tooShort.message')}
         actions={[
-          {label: t('liveRun.tooShort.discard'), variant: 'danger', onPress: stopFlow.discardRun},
+          {label: t('liveRun.discard'), variant: 'danger', onPress: stopFlow.discardRun},
           {label: t('liveRun.tooShort.save'), variant: 'secondary', onPress: stopFlow.saveRun},
           returnAction,
         ]}

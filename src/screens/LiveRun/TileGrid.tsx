@@ -58,7 +58,7 @@ export function TileGrid({tiles}: {tiles: TileDefinition[]}) {
           {rowTiles.map(tile => (
             <View key={tile.id} style={[styles.tile, isCompact && styles.compactTile]}>
               <Text {...CAPTION_PROPS} variant={isCompact ? 'caption' : 'body'}>
-                {tile.label}
+                {(isCompact && tile.shortLabel) || tile.label}
               </Text>
               <TileValue tile={tile} fontSize={fontSize} isCompact={isCompact} />
               {!isCompact && (

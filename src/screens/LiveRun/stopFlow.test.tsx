@@ -89,17 +89,52 @@ test('stopping during a dropout warns that distance is missing', async () => {
   expect(core.getState().recording.activeRun.phase).toBe('recording');
 });
 
-test('a failed save can be repeated', async () => {
-  const core = await renderLiveRun({durationS: 100});
-  core.services.storage.faults.areWritesFailing = true;
-  await stopByTap();
-  expect(screen.getByText(/^Couldn’t save your run/)).toBeOnTheScreen();
-  core.services.storage.faults.areWritesFailing = false;
+describe('after a failed save', () => {
+  async function renderFailedSave() {
+    const core = await renderLiveRun({durationS: 100});
+    core.services.storage.faults.areWritesFailing = true;
+    await stopByTap();
+    return core;
+  }
 
-  await pressControl('Try again');
+  async function discardRun() {
+    await pressControl('Discard run');
+    await pressControl('Discard for good');
+  }
 
-  expect(core.getState().recording.activeRun).toBeNull();
-  expect(listDistancesM(core)).toEqual([400]);
+  test('the screen says that the run is kept and what to do', async () => {
+    await renderFailedSave();
+
+    expect(screen.getByText(/^Your 0.40 km in 1:40 is still here/)).toBeOnTheScreen();
+  });
+
+  test('the save can be repeated', async () => {
+    const core = await renderFailedSave();
+    core.services.storage.faults.areWritesFailing = false;
+
+    await pressControl('Try again');
+
+    expect(core.getState().recording.activeRun).toBeNull();
+    expect(listDistancesM(core)).toEqual([400]);
+  });
+
+  test('the run can be discarded', async () => {
+    const core = await renderFailedSave();
+    core.services.storage.faults.areWritesFailing = false;
+
+    await discardRun();
+
+    expect(screen.getByRole('button', {name: 'Start run'})).toBeOnTheScreen();
+    expect(listDistancesM(core)).toEqual([]);
+  });
+
+  test('a discard that fails too is explained', async () => {
+    await renderFailedSave();
+
+    await discardRun();
+
+    expect(screen.getByText('Couldn’t discard your run')).toBeOnTheScreen();
+  });
 });
 
 test('a run that ends at the duration limit shows a notice', async () => {

@@ -16,6 +16,8 @@ import {
 export interface TileDefinition {
   id: string;
   label: string;
+  /** Replaces `label` in a compact tile. */
+  shortLabel?: string;
   unit: string;
   /** Replaces `unit` in a compact tile, where it follows the figure. */
   shortUnit?: string;
@@ -85,6 +87,7 @@ export function listFormTiles(t: TFunction, hasTwoPods: boolean): TileDefinition
     {
       id: 'oscillation',
       label: t('liveRun.oscillation'),
+      shortLabel: t('liveRun.oscillationShort'),
       unit: t('common.units.cm'),
       formatValue: ({vertOscCm}) => formatNumber(vertOscCm, 1),
     },

@@ -16,7 +16,7 @@ export function useStopFlow() {
   function endRun(chosenEnding: Ending) {
     setPrompt(null);
     setEnding(chosenEnding);
-    // A failure sets `hasSaveFailed`, for which the screen shows a banner and the retry.
+    // A failure sets `hasSaveFailed`, for which the screen shows `EndingFailure`.
     recording[chosenEnding]().catch(() => undefined);
   }
 
@@ -39,6 +39,7 @@ export function useStopFlow() {
 
   return {
     prompt,
+    ending,
     confirmStop: () => setPrompt('confirm'),
     closePrompt: () => setPrompt(null),
     stopRun,

@@ -44,13 +44,18 @@ export function WorkoutSheet({workout, isPreset, isVisible, onClose}: WorkoutShe
     showToast(t('workouts.deleted'), 'success');
   }
 
+  const footer = (
+    <>
+      <ModePicker />
+      <StartRunButton workout={workout} label={t('workouts.start')} onLeave={onClose} />
+    </>
+  );
+
   return (
     <>
-      <Sheet isVisible={isVisible} title={workout.name} onClose={onClose}>
+      <Sheet isVisible={isVisible} title={workout.name} footer={footer} onClose={onClose}>
         <WorkoutProfile plan={workout} height={scaleSize(52)} />
         <WorkoutSteps plan={workout} />
-        <ModePicker />
-        <StartRunButton workout={workout} label={t('workouts.start')} onLeave={onClose} />
         <View style={styles.actions}>
           <Button
             variant="text"
