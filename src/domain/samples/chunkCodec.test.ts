@@ -99,5 +99,7 @@ test('keeps the byte layout of version 1', () => {
   const chunk = buildSamples(buildRun({durationS: 1}));
   chunk.route.push({tS: 0, lat: 45, lon: -10, accuracyM: 5, isSegmentStart: true});
 
-  expect(Buffer.from(encodeChunk(chunk)).toString('hex')).toBe('01010000000001000100a00fa00f4006dc05f00087008403280046004c04fa00bc023408c80020039001640000008074d21a001f0afa0501230c9230');
+  expect(Buffer.from(encodeChunk(chunk)).toString('hex')).toBe(
+    '01010000000001000100a00fa00f4006dc05f00087008403280046004c04fa00bc023408c80020039001640000008074d21a001f0afa0501230c9230',
+  );
 });
