@@ -1,5 +1,6 @@
 import type {CoreContext} from '../../src/core/core';
 import {runsAdded} from '../../src/core/runs/runs.slice';
+import {getFiguresKey} from '../../src/core/runs/summaryStore';
 import {RUN_MODES, type Run} from '../../src/domain/runs/run';
 import type {Samples} from '../../src/domain/samples/samples';
 import {generateRun, type RunShape} from './generateRun';
@@ -7,6 +8,8 @@ import {EIGHT_HOUR_RUN, listTrainingRuns} from './trainingPlan';
 
 const DAY_MS = 24 * 3600 * 1000;
 const BULK_TEMPLATE_COUNT = 9;
+const COPIED_WEEK_COUNT = 3;
+const MAX_HISTORY_DAY_COUNT = 3650;
 
 export interface SampleRunOptions extends Partial<RunShape> {
   title?: string;
@@ -87,11 +90,38 @@ export function createSampleData(core: CoreContext) {
     await commitRuns(runs);
   }
 
+  /**
+   * Adds full-length runs quickly: one a day, or as many a day as fit them into ten years. Only the
+   * newest few have samples. The others copy their row and figures, and count as not downloaded.
+   */
+  async function addLongHistory(runCount: number) {
+    const intervalDays = Math.min(1, MAX_HISTORY_DAY_COUNT / runCount);
+    const templates = await addRuns(
+      listTrainingRuns(COPIED_WEEK_COUNT).map((run, index) => ({
+        ...run,
+        daysAgo: index * intervalDays,
+      })),
+    );
+    const figureTexts = await core.storage.getMany(templates.map(getFiguresKey));
+    const copies: Run[] = [];
+    const entries: Record<string, string> = {};
+    for (let index = templates.length; index < runCount; index++) {
+      const template = templates[index % templates.length] as Run;
+      const startedAt = Math.round(clock.getWallTimeMs() - index * intervalDays * DAY_MS);
+      const copy = {...template, id: createUuid(), startedAt, isDownloaded: false};
+      copies.push(copy);
+      entries[getFiguresKey(copy)] = figureTexts[getFiguresKey(template)] ?? '';
+    }
+    await core.storage.setMany(entries);
+    await commitRuns(copies);
+  }
+
   return {
     importRun,
     addRun,
     addRuns,
     addManyRuns,
+    addLongHistory,
     addTrainingHistory: (weekCount = 14) => addRuns(listTrainingRuns(weekCount)),
     addEightHourRun: (options: SampleRunOptions = {}) => addRun({...EIGHT_HOUR_RUN, ...options}),
   };

@@ -25,7 +25,7 @@ export function createRootReducer(persistSlice: Persistence['persistSlice']) {
     feedback: persistSlice('feedback', feedbackSlice.reducer, {version: 1}),
     pods: persistSlice('pods', podsSlice.reducer, {version: 1}),
     profile: persistSlice('profile', profileSlice.reducer, {version: 1}),
-    runs: persistSlice('runs', runsSlice.reducer, {version: 1}),
+    runs: persistSlice('runs', runsSlice.reducer, {version: 1, isSharded: true}),
     settings: persistSlice('settings', settingsSlice.reducer, {version: 1}),
     workouts: persistSlice('workouts', workoutsSlice.reducer, {version: 1}),
   });

@@ -20,7 +20,7 @@ function getSummaryKey(run: Pick<Run, 'id'>) {
   return `run/${run.id}/summary`;
 }
 
-function getFiguresKey(run: Pick<Run, 'id'>) {
+export function getFiguresKey(run: Pick<Run, 'id'>) {
   return `run/${run.id}/figures`;
 }
 

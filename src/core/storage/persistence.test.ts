@@ -3,6 +3,7 @@ import {buildRun} from '../../../dev/testing/builders';
 import {createTestCore, killTestCore, restartTestCore} from '../../../dev/testing/createTestCore';
 import {selectHasWriteFailure} from '../app/app.slice';
 import {runsAdded} from '../runs/runs.slice';
+import {deleteRun, editRun} from '../runs/runs.thunks';
 import {createRowStorage} from './rowStorage';
 
 async function createCoreWithRun() {
@@ -53,7 +54,7 @@ test('a failed read stops the launch until a retry succeeds', async () => {
 
 describe.each([
   ['corrupt', '{"ids":'],
-  ['from a newer release', JSON.stringify({_persist: JSON.stringify({version: 99})})],
+  ['from a newer release', JSON.stringify({_persist: {version: 99}})],
 ])('a slice that is %s', (_description, row) => {
   async function launchWithRow() {
     const core = await createCoreWithRun();
@@ -81,13 +82,50 @@ describe.each([
   });
 });
 
+describe('with 1,000 runs', () => {
+  const runs = Array.from({length: 1000}, (_, index) =>
+    buildRun({id: `run-${index.toString(16).padStart(4, '0')}`, startedAt: 1000 - index}),
+  );
+
+  async function launchWithRuns() {
+    const core = await createTestCore();
+    core.dispatch(runsAdded(runs));
+    await core.saveState();
+    return restartTestCore(core);
+  }
+
+  test('an edit rewrites less than a twentieth of the stored state', async () => {
+    const core = await launchWithRuns();
+    const {storage} = core.services;
+
+    await core.dispatch(editRun('run-0001', {title: 'Edited'}));
+
+    expect(storage.statistics.writtenByteCount).toBeLessThan(storage.getStoredByteCount() / 20);
+  });
+
+  test('an edit and a delete are there after a restart', async () => {
+    const core = await launchWithRuns();
+    await core.dispatch(editRun('run-0001', {title: 'Edited'}));
+    await core.dispatch(deleteRun('run-0002'));
+
+    expect((await restartTestCore(core)).getState().runs).toEqual(core.getState().runs);
+  });
+
+  test('a missing shard stops the launch', async () => {
+    const core = await launchWithRuns();
+    core.services.storage.rows.delete('state/runs/shard/7');
+
+    expect((await restartTestCore(core)).getState().app.launchStatus).toBe('unreadable');
+  });
+});
+
 describe('row storage', () => {
   const largeValue = `x${'🏃走'.repeat(400_000)}`;
 
   test('keeps each row below 512 KB and valid as UTF-8', async () => {
     const storage = createMemoryStorage();
 
-    await createRowStorage(storage).writeValue('key', largeValue);
+    await createRowStorage(storage).writeValues({key: largeValue});
 
     const rows = [...storage.rows.values()];
     expect(rows.filter(row => Buffer.byteLength(row) > 512 * 1024 || !row.isWellFormed())).toEqual(
@@ -97,17 +135,17 @@ describe('row storage', () => {
 
   test('reads a large value back whole', async () => {
     const storage = createMemoryStorage();
-    await createRowStorage(storage).writeValue('key', largeValue);
+    await createRowStorage(storage).writeValues({key: largeValue});
 
-    expect((await createRowStorage(storage).readValue('key')) === largeValue).toBe(true);
+    expect((await createRowStorage(storage).readValues(['key'])).key === largeValue).toBe(true);
   });
 
   test('leaves nothing of a longer earlier value', async () => {
     const storage = createMemoryStorage();
     const rowStorage = createRowStorage(storage);
-    await rowStorage.writeValue('key', largeValue);
+    await rowStorage.writeValues({key: largeValue});
 
-    await rowStorage.writeValue('key', 'short');
+    await rowStorage.writeValues({key: 'short'});
 
     expect([...storage.rows.values()].filter(Boolean)).toEqual(['short', '1']);
   });

@@ -1,7 +1,6 @@
 import type {Reducer} from '@reduxjs/toolkit';
 import {
   createMigrate,
-  getStoredState,
   persistReducer,
   type MigrationManifest,
   type PersistedState,
@@ -10,6 +9,7 @@ import type {Services} from '../../services/services';
 import type {KeyValueStorage} from '../../services/storage/storage';
 import {archiveRows} from './archive';
 import {createRowStorage} from './rowStorage';
+import {createSliceCodec, type SliceCodec, type SliceState} from './sliceCodec';
 import {createStateWriter} from './stateWriter';
 
 const KEY_PREFIX = 'state/';
@@ -18,6 +18,14 @@ export interface SliceFormat {
   version: number;
   /** Keyed by the version that each migration produces. */
   migrations?: MigrationManifest;
+  /** For an entity adapter's state that grows without limit. */
+  isSharded?: boolean;
+}
+
+interface Slice extends SliceFormat {
+  codec: SliceCodec;
+  /** Migrated to the current version. */
+  launchState?: PersistedState;
 }
 
 interface PersistenceOptions {
@@ -34,66 +42,60 @@ interface PersistenceOptions {
  */
 export function createPersistence(options: PersistenceOptions) {
   const {services, storage} = options;
-  const {readValue, writeValue} = createRowStorage(storage);
-  const {setValue, flushValues} = createStateWriter({
+  const {readValues, writeValues} = createRowStorage(storage);
+  const {setValues, flushValues} = createStateWriter({
     clock: services.clock,
-    writeValue,
+    writeValues,
     onSuccess: options.onWriteSuccess,
     onFailure: options.onWriteFailure,
   });
-  const launchValues = new Map<string, string | null>();
-
-  async function getItem(key: string) {
-    launchValues.set(key, await readValue(key));
-    return launchValues.get(key);
-  }
-
-  /** redux-persist writes every slice back after launch, changed or not. */
-  async function setItem(key: string, value: string) {
-    if (value !== launchValues.get(key)) {
-      setValue(key, value);
-    }
-    launchValues.delete(key);
-  }
-
-  const baseConfig = {
-    keyPrefix: KEY_PREFIX,
-    storage: {
-      getItem,
-      setItem,
-      removeItem: (key: string) => storage.removeMany([key]),
-    },
-  };
-  const formats = new Map<string, SliceFormat>();
-  const storedStates = new Map<string, PersistedState>();
+  const slices = new Map<string, Slice>();
 
   function persistSlice<State>(key: string, reducer: Reducer<State>, format: SliceFormat) {
-    formats.set(key, format);
+    const slice: Slice = {...format, codec: createSliceCodec(KEY_PREFIX + key, !!format.isSharded)};
+    slices.set(key, slice);
     const config = {
-      ...baseConfig,
       key,
+      keyPrefix: KEY_PREFIX,
       version: format.version,
       timeout: 0,
-      getStoredState: async () => storedStates.get(key),
+      // redux-persist would serialize the whole slice twice for each change, and again at launch.
+      serialize: false,
+      getStoredState: async () => slice.launchState,
+      storage: {
+        getItem: async () => slice.launchState,
+        async setItem(_storageKey: string, state: SliceState) {
+          const changedValues = slice.codec.encodeChanges(state);
+          if (Object.keys(changedValues).length > 0) {
+            setValues(changedValues);
+          }
+        },
+        removeItem: (storageKey: string) => storage.removeMany([storageKey]),
+      },
     };
     // The `_persist` field that redux-persist adds is not part of the app's state type.
     return persistReducer(config, reducer) as unknown as Reducer<State>;
   }
 
-  async function readSlice(key: string, {version, migrations = {}}: SliceFormat) {
-    const state = (await getStoredState({...baseConfig, key})) as PersistedState;
-    if (state && !(state._persist.version <= version)) {
-      throw new Error(`Slice ${key} has version ${state._persist.version}, expected ${version}`);
+  async function readSlice(key: string, slice: Slice) {
+    const {version, migrations = {}, codec} = slice;
+    const state = codec.decodeState(await readValues(codec.keys)) as PersistedState & SliceState;
+    const storedVersion = state ? state._persist.version : null;
+    if (storedVersion !== null && !(storedVersion <= version)) {
+      throw new Error(`Slice ${key} has version ${storedVersion}, expected ${version}`);
     }
-    storedStates.set(key, await createMigrate(migrations)(state, version));
+    slice.launchState = await createMigrate(migrations)(state, version);
+    if (storedVersion === version) {
+      codec.setStoredState(state);
+    }
   }
 
   /** Returns the keys of the slices that could not be read. */
   async function readSlices(): Promise<string[]> {
     const unreadableKeys: string[] = [];
     await Promise.all(
-      [...formats].map(([key, format]) =>
-        readSlice(key, format).catch(() => {
+      [...slices].map(([key, slice]) =>
+        readSlice(key, slice).catch(() => {
           // A parser's own message can quote the stored text, which is personal data.
           services.crashReporter.recordError(new Error(`Slice ${key} is unreadable`), 'state-read');
           unreadableKeys.push(key);

@@ -30,35 +30,45 @@ function listRowKeys(key: string, rowCount: number) {
 export function createRowStorage(storage: KeyValueStorage) {
   const maxRowCounts = new Map<string, number>();
 
-  async function readValue(key: string): Promise<string | null> {
-    const header = (await storage.getMany([key]))[key] ?? null;
-    if (header === null) {
-      return null;
-    }
+  function listStoredRowKeys(key: string, header: string) {
     if (!/^\d{1,4}$/.test(header)) {
       throw new Error(`Row count of key ${key} is not an integer`);
     }
-    const rowKeys = listRowKeys(key, Number(header));
-    const rows = await storage.getMany(rowKeys);
-    const missingKey = rowKeys.find(rowKey => typeof rows[rowKey] !== 'string');
+    return listRowKeys(key, Number(header));
+  }
+
+  /** Leaves out the keys that were never written. Rejects if a row of a value is missing. */
+  async function readValues(keys: string[]): Promise<Partial<Record<string, string>>> {
+    const layouts = Object.entries(await storage.getMany(keys)).flatMap(([key, header]) =>
+      typeof header === 'string' ? {key, rowKeys: listStoredRowKeys(key, header)} : [],
+    );
+    const allRowKeys = layouts.flatMap(({rowKeys}) => rowKeys);
+    const rows = await storage.getMany(allRowKeys);
+    const missingKey = allRowKeys.find(rowKey => typeof rows[rowKey] !== 'string');
     if (missingKey) {
       throw new Error(`Row ${missingKey} is missing`);
     }
-    maxRowCounts.set(key, rowKeys.length);
-    return rowKeys.map(rowKey => rows[rowKey]).join('');
+    layouts.forEach(({key, rowKeys}) => maxRowCounts.set(key, rowKeys.length));
+    return Object.fromEntries(
+      layouts.map(({key, rowKeys}) => [key, rowKeys.map(rowKey => rows[rowKey]).join('')]),
+    );
   }
 
-  function writeValue(key: string, value: string): Promise<void> {
-    const rows = splitIntoRows(value);
-    // Rows left from a longer value are emptied, so that deleted data does not stay on the phone.
-    const maxRowCount = Math.max(rows.length, maxRowCounts.get(key) ?? 0);
-    maxRowCounts.set(key, maxRowCount);
-    const entries = listRowKeys(key, maxRowCount).map((rowKey, index) => [
-      rowKey,
-      rows[index] ?? '',
-    ]);
-    return storage.setMany({...Object.fromEntries(entries), [key]: String(rows.length)});
+  /** Writes all of `values` or none. */
+  function writeValues(values: Record<string, string>): Promise<void> {
+    const entries: Record<string, string> = {};
+    for (const [key, value] of Object.entries(values)) {
+      const rows = splitIntoRows(value);
+      // Rows left from a longer value are emptied, so that deleted data does not stay on the phone.
+      const maxRowCount = Math.max(rows.length, maxRowCounts.get(key) ?? 0);
+      maxRowCounts.set(key, maxRowCount);
+      listRowKeys(key, maxRowCount).forEach((rowKey, index) => {
+        entries[rowKey] = rows[index] ?? '';
+      });
+      entries[key] = String(rows.length);
+    }
+    return storage.setMany(entries);
   }
 
-  return {readValue, writeValue};
+  return {readValues, writeValues};
 }

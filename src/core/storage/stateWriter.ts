@@ -6,13 +6,13 @@ const RETRY_DELAY_MS = 5000;
 
 interface StateWriterOptions {
   clock: Clock;
-  writeValue(key: string, value: string): Promise<void>;
+  writeValues(values: Record<string, string>): Promise<void>;
   onSuccess(): void;
   onFailure(error: unknown): void;
 }
 
 /** Keeps the newest unsaved value of each key until a write of it succeeds. */
-export function createStateWriter({clock, writeValue, onSuccess, onFailure}: StateWriterOptions) {
+export function createStateWriter({clock, writeValues, onSuccess, onFailure}: StateWriterOptions) {
   const unsavedValues = new Map<string, string>();
   const enqueueTask = createTaskQueue();
   let cancelRetry: Unsubscribe | undefined;
@@ -20,8 +20,11 @@ export function createStateWriter({clock, writeValue, onSuccess, onFailure}: Sta
   async function writeUnsavedValues() {
     cancelRetry?.();
     try {
-      for (const [key, value] of [...unsavedValues]) {
-        await writeValue(key, value);
+      const entries = [...unsavedValues];
+      if (entries.length > 0) {
+        await writeValues(Object.fromEntries(entries));
+      }
+      for (const [key, value] of entries) {
         if (unsavedValues.get(key) === value) {
           unsavedValues.delete(key);
         }
@@ -44,10 +47,10 @@ export function createStateWriter({clock, writeValue, onSuccess, onFailure}: Sta
     flushValues().catch(() => undefined);
   }
 
-  function setValue(key: string, value: string) {
-    unsavedValues.set(key, value);
+  function setValues(values: Record<string, string>) {
+    Object.entries(values).forEach(([key, value]) => unsavedValues.set(key, value));
     flushInBackground();
   }
 
-  return {setValue, flushValues};
+  return {setValues, flushValues};
 }

@@ -129,7 +129,7 @@ export const metrics = {
     tooLittleRunning:
       'This run has too little steady running to compare. It takes about 10 minutes of it after the warm-up.',
     pacesDiffer:
-      'Your early and late paces were too different to compare. Form changes with pace, so only running at the same pace counts.',
+      'Too little of your early and late running was at the same pace to compare. Form changes with pace, so it takes a few minutes of each.',
     list: '{{head}} and {{last}}',
     names: {
       contactMs: 'contact time',

@@ -53,7 +53,10 @@ function FormTrends({runs, ...periodProps}: PeriodProps & {runs: Run[]}) {
         </Card>
       )}
       {/* Hidden, not unmounted, while another period loads: the cards keep the runner's choices. */}
-      <View style={[styles.cards, isLoading && styles.hidden]}>
+      <View
+        testID="form-trends"
+        aria-busy={isLoading}
+        style={[styles.cards, isLoading && styles.hidden]}>
         {missingRunCount > 0 && (
           <Banner
             icon="cloud-download-outline"
