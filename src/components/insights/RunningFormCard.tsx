@@ -33,22 +33,19 @@ const FORM_METRICS: Metric[] = [
 interface MetricTileProps {
   metric: Metric;
   value: number;
-  onPress(): void;
+  onSelectMetric?(metric: Metric): void;
 }
 
-function MetricTile({metric, value, onPress}: MetricTileProps) {
+function MetricTile({metric, value, onSelectMetric}: MetricTileProps) {
   const {t} = useTranslation();
   const units = useUnits();
   const label = getMetricLabel(metric);
   const zone = findReferenceZone(metric, value);
-  return (
-    <Touchable
-      aria-label={[label, formatMetric(metric, value, units), zone?.label]
-        .filter(Boolean)
-        .join(', ')}
-      accessibilityHint={t('metrics.runningForm.hint')}
-      onPress={onPress}
-      style={styles.tile}>
+  const spokenLabel = [label, formatMetric(metric, value, units), zone?.label]
+    .filter(Boolean)
+    .join(', ');
+  const content = (
+    <>
       <Text variant="caption" color="textSecondary" style={styles.label}>
         {label}
       </Text>
@@ -59,7 +56,7 @@ function MetricTile({metric, value, onPress}: MetricTileProps) {
             unit={getMetricUnit(metric, units)}
           />
         </View>
-        <Icon name="information-outline" size={16} color="textSecondary" />
+        {onSelectMetric && <Icon name="information-outline" size={16} color="textSecondary" />}
       </View>
       {zone && (
         <View style={styles.zone}>
@@ -69,21 +66,40 @@ function MetricTile({metric, value, onPress}: MetricTileProps) {
           </Text>
         </View>
       )}
+    </>
+  );
+  return onSelectMetric ? (
+    <Touchable
+      aria-label={spokenLabel}
+      accessibilityHint={t('metrics.runningForm.hint')}
+      onPress={() => onSelectMetric(metric)}
+      style={styles.tile}>
+      {content}
     </Touchable>
+  ) : (
+    <View accessible role="group" aria-label={spokenLabel} style={styles.tile}>
+      {content}
+    </View>
   );
 }
 
 interface RunningFormCardProps {
   summary: RunSummary;
-  onSelectMetric(metric: Metric): void;
+  /** Without it the card is static, as in the share image. */
+  onSelectMetric?(metric: Metric): void;
+}
+
+/** The metrics that this run has a value for, in display order. */
+export function listFormTiles({averages}: RunSummary) {
+  return FORM_METRICS.flatMap(metric => {
+    const value = averages[metric];
+    return value === null ? [] : {metric, value};
+  });
 }
 
 export function RunningFormCard({summary, onSelectMetric}: RunningFormCardProps) {
   const {t} = useTranslation();
-  const tiles = FORM_METRICS.flatMap(metric => {
-    const value = summary.averages[metric];
-    return value === null ? [] : {metric, value};
-  });
+  const tiles = listFormTiles(summary);
   if (tiles.length === 0) {
     return null;
   }
@@ -91,7 +107,7 @@ export function RunningFormCard({summary, onSelectMetric}: RunningFormCardProps)
     <Card title={t('metrics.runningForm.title')}>
       <View style={styles.tiles}>
         {tiles.map(tile => (
-          <MetricTile key={tile.metric} {...tile} onPress={() => onSelectMetric(tile.metric)} />
+          <MetricTile key={tile.metric} {...tile} onSelectMetric={onSelectMetric} />
         ))}
       </View>
     </Card>
