@@ -10,7 +10,7 @@ const ports = getPorts(getPortOffset());
 
 initializeApp();
 
-export const {requestCode, verifyCode, deleteAccount} = createAccountFunctions({
+export const {requestCode, verifyCode, deleteAccount, checkDeletion} = createAccountFunctions({
   emailSender: createSmtpSender(() => ({
     url: `smtp://${LOOPBACK_HOST}:${ports.smtp}`,
     from: 'Instep <sign-in@instep.example>',

@@ -62,8 +62,10 @@ export function createFakeAccountApi() {
       }
       if (code === FAKE_CODE && attemptCount < MAX_ATTEMPT_COUNT) {
         attemptCounts.delete(address);
-        setSession(getFakeUserId(address));
-        return {status: 'signedIn', userId: getFakeUserId(address)};
+        const firstUserId = getFakeUserId(address);
+        const userId = deletedUserIds.includes(firstUserId) ? `${firstUserId}-2` : firstUserId;
+        setSession(userId);
+        return {status: 'signedIn', userId};
       }
       attemptCounts.set(address, attemptCount + 1);
       const remainingAttemptCount = MAX_ATTEMPT_COUNT - attemptCount - 1;
@@ -82,16 +84,17 @@ export function createFakeAccountApi() {
       }
     },
     signOut: async () => setSession(null),
-    async deleteAccount() {
+    async deleteAccount(userId) {
       assertReachable();
-      if (!sessionUserId) {
-        throw new Error('functions/unauthenticated');
+      if (sessionUserId !== userId) {
+        return deletedUserIds.includes(userId) ? 'deleted' : 'signInRequired';
       }
-      deletedUserIds.push(sessionUserId);
+      deletedUserIds.push(userId);
       isSessionRevoked = true;
       if (faults.isDeletionReplyLost) {
         throw new Error('functions/deadline-exceeded');
       }
+      return 'deleted';
     },
   };
 

@@ -12,12 +12,16 @@ import {createCodeStore, type HourlyLimits} from './signInCodes';
 
 const MAX_FIELD_LENGTH = 1000;
 const DELETION_TIMEOUT_S = 540;
+const USER_ID_PATTERN = /^[A-Za-z0-9]{1,128}$/;
 
 const targetSchema = object({
   channel: string().oneOf(SIGN_IN_CHANNELS).required(),
   address: string().max(MAX_FIELD_LENGTH).required(),
 }).required();
 const verificationSchema = targetSchema.shape({code: string().max(MAX_FIELD_LENGTH).required()});
+const deletionCheckSchema = object({
+  userId: string().matches(USER_ID_PATTERN).required(),
+}).required();
 
 export interface AccountFunctionOptions {
   emailSender: EmailSender;
@@ -67,6 +71,11 @@ export function createAccountFunctions(options: AccountFunctionOptions) {
         throw new HttpsError('unauthenticated', 'deleteAccount requires an ID token');
       }
       await getAccountStore().deleteAccount(auth.uid);
+    }),
+    // Needs no ID token, since a deleted account has none. A user ID is random and names nobody.
+    checkDeletion: onCall(async ({data}) => {
+      const {userId} = await validateData(deletionCheckSchema, data);
+      return {isDeleted: await getAccountStore().isAccountDeleted(userId)};
     }),
   };
 }

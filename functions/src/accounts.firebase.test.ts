@@ -3,7 +3,7 @@ import {createAccountStore} from './accounts';
 
 const firestore = getAdminFirestore();
 const auth = getAdminAuth();
-const {deleteAccount} = createAccountStore(auth, firestore);
+const {deleteAccount, isAccountDeleted} = createAccountStore(auth, firestore);
 
 async function createAccountWithData({feedbackCount = 1} = {}) {
   const {uid: userId} = await auth.createUser({email: createUniqueEmail()});
@@ -63,4 +63,15 @@ test('succeeds for an account that is already deleted', async () => {
   await deleteAccount(userId);
 
   await expect(deleteAccount(userId)).resolves.toBeUndefined();
+});
+
+test.each([
+  ['user document', userId => firestore.doc(`users/${userId}`).delete()],
+  ['Auth user', userId => auth.deleteUser(userId)],
+])('does not report an account as deleted when only its %s is gone', async (_, removePart) => {
+  const {userId} = await createAccountWithData();
+
+  await removePart(userId);
+
+  expect(await isAccountDeleted(userId)).toBe(false);
 });

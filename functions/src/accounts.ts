@@ -66,7 +66,15 @@ export function createAccountStore(auth: Auth, firestore: Firestore) {
     await auth.deleteUser(userId).catch(ignoreMissingUser);
   }
 
-  return {createSignInToken, deleteAccount};
+  async function isAccountDeleted(userId: string) {
+    const [user, snapshot] = await Promise.all([
+      auth.getUser(userId).catch(ignoreMissingUser),
+      firestore.doc(`users/${userId}`).get(),
+    ]);
+    return user === null && !snapshot.exists;
+  }
+
+  return {createSignInToken, deleteAccount, isAccountDeleted};
 }
 
 export type AccountStore = ReturnType<typeof createAccountStore>;

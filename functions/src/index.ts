@@ -11,7 +11,7 @@ const mailFrom = defineString('MAIL_FROM', {description: 'Sender address of sign
 initializeApp();
 
 // No SMS vendor is chosen. Passing an `smsSender` here turns phone sign-in on.
-export const {requestCode, verifyCode, deleteAccount} = createAccountFunctions({
+export const {requestCode, verifyCode, deleteAccount, checkDeletion} = createAccountFunctions({
   emailSender: createSmtpSender(() => ({url: smtpUrl.value(), from: mailFrom.value()})),
   hourlyLimits: DEFAULT_HOURLY_LIMITS,
   getHashKey: () => codeHashKey.value(),

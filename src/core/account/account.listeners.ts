@@ -29,10 +29,6 @@ export function startAccountListeners({services, dispatch, getState, watchState}
       }
     } else if (status === 'signedIn') {
       dispatch(accountStatusChanged('revoked'));
-    } else if (status === 'deleting') {
-      // The server removes the Auth user last, so the deletion succeeded and its reply was lost.
-      dispatch(accountStatusChanged('deleted'));
-      checkAccount();
     }
   }
 

@@ -4,7 +4,9 @@ import type {SignInResult} from '../../services/firebase/account';
 import type {AppThunk} from '../core';
 import {selectHasActiveRun} from '../recording/recording.slice';
 import type {RootState} from '../rootReducer';
+import {unsyncedRunsReleased} from '../runs/runs.slice';
 import {settingsChanged} from '../settings/settings.slice';
+import {unsyncedWorkoutsReleased} from '../workouts/workouts.slice';
 import {selectHasPendingOperation, signedIn} from './account.slice';
 import {clearAccountData} from './signOut.thunks';
 
@@ -63,8 +65,13 @@ export function signInWithCode(
       return outcome;
     }
     // The store shows a failed write and retries it, so neither write below fails the sign-in.
-    const previousUserId = getState().account.userId;
+    const {userId: previousUserId, target: previousTarget} = getState().account;
     if (previousUserId !== null && previousUserId !== outcome.userId) {
+      if (previousTarget?.address === target.address) {
+        // The address has a new account, so the previous one was deleted and cannot sign in again.
+        dispatch(unsyncedRunsReleased({userId: previousUserId}));
+        dispatch(unsyncedWorkoutsReleased({userId: previousUserId}));
+      }
       await dispatch(clearAccountData(previousUserId)).catch(() => undefined);
     }
     dispatch(signedIn({userId: outcome.userId, target}));

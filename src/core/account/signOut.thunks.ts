@@ -2,12 +2,29 @@ import type {AppThunk} from '../core';
 import {removeAccountFeedback} from '../feedback/feedback.thunks';
 import {calibrationsCleared} from '../pods/pods.slice';
 import {selectHasActiveRun} from '../recording/recording.slice';
+import {removeOrphanedRunData} from '../runs/runs.cleanup';
 import {discardShareImage} from '../share/share.thunks';
 import {clearDeletedAccount, clearSignedOutAccount} from '../sync/sync.thunks';
-import {accountStatusChanged, selectAccountStatus, selectUserId, signedOut} from './account.slice';
+import {
+  accountStatusChanged,
+  deletionAborted,
+  selectAccountStatus,
+  selectUserId,
+  signedOut,
+} from './account.slice';
 
-/** After `failed`, the operation stays stored and `resumeAccountOperation` continues it. */
-export type AccountOperationResult = 'done' | 'recording' | 'failed';
+/**
+ * After `failed`, the operation stays stored and `resumeAccountOperation` continues it.
+ * `signInRequired`: the account was not deleted, because its session has ended.
+ */
+export type AccountOperationResult = 'done' | 'recording' | 'failed' | 'signInRequired';
+
+function removeSharedFiles(): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, {services}) => {
+    await dispatch(discardShareImage());
+    await services.media.files.removeOldFiles(0);
+  };
+}
 
 /** Removes from the phone what the cloud also holds. The rest waits, hidden, for its account. */
 export function clearAccountData(userId: string): AppThunk<Promise<void>> {
@@ -17,29 +34,31 @@ export function clearAccountData(userId: string): AppThunk<Promise<void>> {
       dispatch(removeAccountFeedback({userId, keepQueued: true})),
       dispatch(clearSignedOutAccount(userId)),
     ]);
+    await dispatch(removeSharedFiles());
   };
 }
 
 function eraseAccountData(userId: string): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, {services, removeArchivedState}) => {
+  return async (dispatch, _getState, core) => {
     dispatch(calibrationsCleared());
     await Promise.all([
       dispatch(removeAccountFeedback({userId, keepQueued: false})),
       dispatch(clearDeletedAccount(userId)),
     ]);
-    await dispatch(discardShareImage());
-    await removeArchivedState();
-    await services.media.files.removeOldFiles(0);
+    await dispatch(removeSharedFiles());
+    await core.removeArchivedState();
+    await removeOrphanedRunData(core);
   };
 }
 
-function deleteCloudAccount(): AppThunk<Promise<void>> {
+function deleteCloudAccount(userId: string): AppThunk<Promise<void>> {
   return async (dispatch, getState, {services, syncEngine}) => {
     await syncEngine.cancelSync();
-    await services.accountApi.deleteAccount();
+    const result = await services.accountApi.deleteAccount(userId);
     // A parallel attempt may have completed the whole deletion by now.
-    if (selectAccountStatus(getState()) === 'deleting') {
-      dispatch(accountStatusChanged('deleted'));
+    const {account} = getState();
+    if (account.userId === userId && account.status === 'deleting') {
+      dispatch(result === 'deleted' ? accountStatusChanged('deleted') : deletionAborted());
     }
   };
 }
@@ -50,12 +69,15 @@ export function resumeAccountOperation(): AppThunk<Promise<AccountOperationResul
     const userId = selectUserId(getState());
     try {
       await saveState();
-      if (selectAccountStatus(getState()) === 'deleting') {
-        await dispatch(deleteCloudAccount());
+      if (userId !== null && selectAccountStatus(getState()) === 'deleting') {
+        await dispatch(deleteCloudAccount(userId));
       }
-      const status = selectAccountStatus(getState());
-      if (userId === null || (status !== 'deleted' && status !== 'signingOut')) {
+      const {status, userId: currentUserId} = getState().account;
+      if (userId === null || userId !== currentUserId) {
         return 'done';
+      }
+      if (status !== 'deleted' && status !== 'signingOut') {
+        return 'signInRequired';
       }
       if (selectHasActiveRun(getState())) {
         return 'recording';
@@ -81,7 +103,7 @@ function startAccountOperation(
     }
     const currentStatus = selectAccountStatus(getState());
     if (status === 'deleting' && (currentStatus === 'revoked' || currentStatus === 'signingOut')) {
-      return 'failed';
+      return 'signInRequired';
     }
     if (currentStatus === 'signedIn' || currentStatus === 'revoked') {
       dispatch(accountStatusChanged(status));

@@ -1,6 +1,6 @@
 import type {Core} from '../core';
 import {createRetrySchedule} from '../sync/retrySchedule';
-import {selectOnlineUserId} from '../sync/sync.listeners';
+import {selectOnlineUserId} from '../sync/sync.selectors';
 import {createSyncSession, type SyncSession} from '../sync/syncSession';
 import {selectQueuedFeedback, selectSentFeedback} from './feedback.selectors';
 import {

@@ -4,7 +4,7 @@ import type {Recorder} from '../../domain/recording/recorder';
 import type {RunSetup} from '../../domain/recording/recorderState';
 import type {Run} from '../../domain/runs/run';
 import {i18n} from '../../i18n';
-import {selectUserId} from '../account/account.slice';
+import {selectOwnerId} from '../account/account.slice';
 import type {CoreContext} from '../core';
 import {runsAdded} from '../runs/runs.slice';
 import type {CheckpointStore} from './checkpointStore';
@@ -70,7 +70,7 @@ export async function saveRun(
   const {services, summaryStore, dispatch, getState, saveState} = context;
   await checkpointStore.writeCheckpoint(recorder);
   if (!getState().runs.entities[recorder.state.setup.id]) {
-    const row = createRunRow(recorder, selectUserId(getState()), services.clock.getWallTimeMs());
+    const row = createRunRow(recorder, selectOwnerId(getState()), services.clock.getWallTimeMs());
     const run = await summaryStore.writeSummary(row, recorder.samples.joinChunks(row.durationS));
     dispatch(runsAdded([run]));
   }

@@ -1,4 +1,5 @@
 import type {CoreContext} from '../core';
+import {selectHasActiveRun} from '../recording/recording.slice';
 import {listChunkKeys} from './chunkStore';
 import {cleanupsFinished} from './runs.slice';
 
@@ -19,4 +20,20 @@ export async function saveAndCleanUpRuns(context: CoreContext) {
     ]);
     dispatch(cleanupsFinished(runs.map(run => run.id)));
   }
+}
+
+/** Removes the chunks and summaries that have no row, as after the runs slice was archived. */
+export async function removeOrphanedRunData({storage, getState}: CoreContext) {
+  const keys = await storage.getAllKeys();
+  // The run that is being recorded has chunks and no row yet.
+  if (selectHasActiveRun(getState())) {
+    return;
+  }
+  const {entities} = getState().runs;
+  await storage.removeMany(
+    keys.filter(key => {
+      const [prefix, runId = ''] = key.split('/');
+      return prefix === 'run' && !entities[runId];
+    }),
+  );
 }

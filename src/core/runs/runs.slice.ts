@@ -125,6 +125,22 @@ export const runsSlice = createSlice({
         run.userId ??= action.payload.userId;
       }
     },
+    /** Makes guest runs of those that only this phone holds, and removes the account's others. */
+    unsyncedRunsReleased(state, action: PayloadAction<{userId: string}>) {
+      const runs = Object.values(state.entities).filter(
+        run => run.userId === action.payload.userId,
+      );
+      const isReleased = (run: Run) =>
+        run.syncState !== 'synced' && run.isDownloaded && !run.deleted;
+      removeRuns(
+        state,
+        runs.filter(run => !isReleased(run)),
+      );
+      for (const run of runs.filter(isReleased)) {
+        Object.assign(run, {userId: null, syncState: 'local'});
+        Reflect.deleteProperty(state.cloudCopies, run.id);
+      }
+    },
     uploadsStarted(state, action: PayloadAction<string[]>) {
       for (const run of findRuns(state, action.payload)) {
         run.syncState = 'syncing';
@@ -179,6 +195,7 @@ export const {
   runsAdded,
   runEdited,
   guestRunsAdopted,
+  unsyncedRunsReleased,
   uploadsStarted,
   uploadsStopped,
   cloudRunsReceived,

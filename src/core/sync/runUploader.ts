@@ -35,8 +35,9 @@ function toCloudRun({userId, syncState, isDownloaded, deleted, ...cloudRun}: Run
 }
 
 export function createRunUploader(retries: RetrySchedule) {
-  /** By run ID. Outlasts a session, so that a long run makes progress on a network that drops. */
+  /** Outlasts a session, so that a long run makes progress on a network that drops. */
   const uploadedChunkCounts = new Map<string, number>();
+  const getUploadKey = ({userId}: SyncSession, runId: string) => `${userId}/${runId}`;
   /** By run ID. Runs that keep timing out go last, so that they cannot hold up the others. */
   const attemptCounts = new Map<string, number>();
   const getAttemptCount = (runId: string) => attemptCounts.get(runId) ?? 0;
@@ -44,12 +45,12 @@ export function createRunUploader(retries: RetrySchedule) {
   async function uploadChunks(session: SyncSession, run: Run) {
     const {userId, getState, sendRequest} = session;
     const chunkCount = getChunkCount(run.durationS);
-    let startIndex = uploadedChunkCounts.get(run.id) ?? 0;
+    let startIndex = uploadedChunkCounts.get(getUploadKey(session, run.id)) ?? 0;
     while (startIndex < chunkCount && !getState().runs.entities[run.id]?.deleted) {
       const endIndex = Math.min(chunkCount, startIndex + CHUNKS_PER_REQUEST);
       const chunks = await readChunks(session, run, startIndex, endIndex);
       await sendRequest(api => api.writeChunks(userId, run.id, chunks));
-      uploadedChunkCounts.set(run.id, endIndex);
+      uploadedChunkCounts.set(getUploadKey(session, run.id), endIndex);
       startIndex = endIndex;
     }
   }
@@ -90,7 +91,7 @@ export function createRunUploader(retries: RetrySchedule) {
       attemptCounts.set(runId, getAttemptCount(runId) + 1);
       results.addItem(await uploadRun(session, runId));
       attemptCounts.delete(runId);
-      uploadedChunkCounts.delete(runId);
+      uploadedChunkCounts.delete(getUploadKey(session, runId));
       retries.resetRetry(runId);
     });
     results.flushBatch();

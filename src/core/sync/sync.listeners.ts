@@ -1,16 +1,10 @@
 import {isAnyOf} from '@reduxjs/toolkit';
-import {selectSyncUserId} from '../account/account.slice';
 import type {CoreContext} from '../core';
 import {profileEdited} from '../profile/profile.slice';
 import {selectHasActiveRun} from '../recording/recording.slice';
-import type {RootState} from '../rootReducer';
 import {guestRunsAdopted, runEdited, runsAdded} from '../runs/runs.slice';
 import {guestWorkoutsAdopted, workoutDeleted, workoutSaved} from '../workouts/workouts.slice';
-
-/** Null whenever no request may be sent. */
-export function selectOnlineUserId(state: RootState) {
-  return state.app.isOnline ? selectSyncUserId(state) : null;
-}
+import {selectOnlineUserId} from './sync.selectors';
 
 interface SyncTriggers {
   /** The account, the network, or whether a run is being recorded has changed. */

@@ -12,6 +12,11 @@ import {selectStoredRuns} from '../runs/runs.selectors';
 export type SyncStatus =
   'guest' | 'signedOut' | 'offline' | 'syncing' | 'failed' | 'held' | 'retrying' | 'synced';
 
+/** Null whenever no request may be sent. */
+export function selectOnlineUserId(state: RootState) {
+  return state.app.isOnline ? selectSyncUserId(state) : null;
+}
+
 /** The signed-in account's runs, with deletes that are not synced yet. */
 export const selectRunSyncCounts = createSelector(
   [selectStoredRuns, selectUserId],

@@ -8,8 +8,8 @@ import {syncAccount} from './accountSync';
 import {createRetrySchedule} from './retrySchedule';
 import {createRunDownloader, type RunDownloader} from './runDownloader';
 import {createRunUploader} from './runUploader';
-import {selectOnlineUserId, startSyncListeners} from './sync.listeners';
-import {selectRunSyncCounts} from './sync.selectors';
+import {startSyncListeners} from './sync.listeners';
+import {selectOnlineUserId, selectRunSyncCounts} from './sync.selectors';
 import {syncActivityChanged} from './sync.slice';
 import {createSyncSession, type SyncSession} from './syncSession';
 

@@ -45,6 +45,14 @@ export const workoutsSlice = createSlice({
         workout.userId ??= action.payload.userId;
       }
     },
+    /** Makes guest workouts of those that only this phone holds. */
+    unsyncedWorkoutsReleased(state, action: PayloadAction<{userId: string}>) {
+      for (const workout of Object.values(state.entities)) {
+        if (workout.userId === action.payload.userId && !workout.isSynced && !workout.deleted) {
+          workout.userId = null;
+        }
+      }
+    },
     /** Applies a pulled page, or the cloud's answer to an upload. */
     cloudWorkoutsReceived(state, action: PayloadAction<CloudWorkoutChanges>) {
       const {userId, rows, deletedIds, cursor} = action.payload;
@@ -80,6 +88,7 @@ export const {
   workoutSaved,
   workoutDeleted,
   guestWorkoutsAdopted,
+  unsyncedWorkoutsReleased,
   cloudWorkoutsReceived,
   accountWorkoutsRemoved,
 } = workoutsSlice.actions;

@@ -1,12 +1,12 @@
 import type {Workout} from '../../domain/workouts/workout';
-import {selectUserId} from '../account/account.slice';
+import {selectOwnerId} from '../account/account.slice';
 import type {AppThunk} from '../core';
 import {workoutDeleted, workoutSaved} from './workouts.slice';
 
 export function saveWorkout(workout: Workout): AppThunk {
   return (dispatch, getState, {services}) => {
     const wallTimeMs = services.clock.getWallTimeMs();
-    dispatch(workoutSaved({workout, userId: selectUserId(getState()), wallTimeMs}));
+    dispatch(workoutSaved({workout, userId: selectOwnerId(getState()), wallTimeMs}));
   };
 }
 

@@ -73,6 +73,7 @@ export const account = {
     signedIn: 'Signed in',
     revokedTitle: 'Your sign-in has ended',
     revokedMessage: 'Your runs are safe on this phone. Sign in again to keep them in sync.',
+    abortedMessage: 'Your sign-in ended first. Sign in again, then delete your account.',
     signInAgain: 'Sign in again',
     deletingTitle: 'Your account is being deleted',
     deletingMessage: 'Instep finishes this as soon as it can reach the server.',
@@ -82,11 +83,6 @@ export const account = {
     edit: 'Edit name',
     title: 'Your name',
     label: 'Display name',
-  },
-  discard: {
-    title: 'Discard your changes?',
-    keepEditing: 'Keep editing',
-    confirm: 'Discard',
   },
   finishRunFirst: 'Finish your run first',
   signOut: {
@@ -112,6 +108,7 @@ export const account = {
     mismatch: 'Type the word {{word}} to continue.',
     offline: 'You’re offline. Connect to the internet to delete your account.',
     failed: 'Deleting didn’t finish. Try again now, or Instep will finish it later.',
+    aborted: 'Your account isn’t deleted yet',
     done: 'Your account was deleted',
   },
 } as const;

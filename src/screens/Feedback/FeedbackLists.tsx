@@ -10,7 +10,7 @@ import {Text} from '../../components/Text';
 import {selectSyncUserId} from '../../core/account/account.slice';
 import {selectQueuedFeedback, selectSentFeedback} from '../../core/feedback/feedback.selectors';
 import {feedbackRetryRequested, type FeedbackItem} from '../../core/feedback/feedback.slice';
-import {selectOnlineUserId} from '../../core/sync/sync.listeners';
+import {selectOnlineUserId} from '../../core/sync/sync.selectors';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useAppDispatch, useAppSelector, useCore} from '../../hooks/useCore';
 import {spacing} from '../../theme';

@@ -13,7 +13,7 @@ import {Text} from '../../components/Text';
 import {TextField} from '../../components/TextField';
 import {showToast} from '../../components/Toast';
 import {submitFeedback, type FeedbackDraft} from '../../core/feedback/feedback.thunks';
-import {selectOnlineUserId} from '../../core/sync/sync.listeners';
+import {selectOnlineUserId} from '../../core/sync/sync.selectors';
 import {
   countFeedbackCharacters,
   FEEDBACK_CATEGORIES,

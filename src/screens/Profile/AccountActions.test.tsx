@@ -71,3 +71,15 @@ test('a revoked sign-in leads to Sign in with its address filled in', async () =
 
   expect(screen.getByLabelText('Email address')).toHaveDisplayValue('runner@example.com');
 });
+
+test('a deletion whose session has ended asks for a new sign-in', async () => {
+  const {services} = await openProfile();
+  services.accountApi.faults.isUnreachable = true;
+  await submitDeletion('Delete');
+  services.accountApi.faults.isUnreachable = false;
+  await actAndFlush(() => services.accountApi.setSession(null));
+
+  await pressControl('Try again');
+
+  expect(screen.getByText(/Sign in again, then delete your account/)).toBeOnTheScreen();
+});

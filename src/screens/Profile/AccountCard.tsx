@@ -59,7 +59,7 @@ function AvatarCard({initials, title, subtitle, children}: AvatarCardProps) {
 export function AccountCard() {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
-  const {status, target} = useAppSelector(state => state.account);
+  const {status, target, isDeletionAborted} = useAppSelector(state => state.account);
   const isDeleting = useAppSelector(selectIsDeleting);
   const displayName = useAppSelector(state => state.profile.displayName);
   const [isEditingName, setIsEditingName] = useState(false);
@@ -93,8 +93,10 @@ export function AccountCard() {
         <>
           <Banner
             tone="warning"
-            title={t('account.card.revokedTitle')}
-            message={t('account.card.revokedMessage')}
+            title={t(isDeletionAborted ? 'account.deletion.aborted' : 'account.card.revokedTitle')}
+            message={t(
+              isDeletionAborted ? 'account.card.abortedMessage' : 'account.card.revokedMessage',
+            )}
           />
           <Button label={t('account.card.signInAgain')} onPress={openSignIn} />
         </>
@@ -106,9 +108,11 @@ export function AccountCard() {
           message={t('account.card.deletingMessage')}
         />
       )}
-      {isEditingName && (
-        <DisplayNameSheet displayName={displayName} onClose={() => setIsEditingName(false)} />
-      )}
+      <DisplayNameSheet
+        isVisible={isEditingName}
+        displayName={displayName}
+        onClose={() => setIsEditingName(false)}
+      />
     </AvatarCard>
   );
 }

@@ -27,9 +27,13 @@ export function DeleteAccountDialog({onClose}: {onClose(): void}) {
       ),
     }),
     async onSubmit() {
-      if ((await dispatch(deleteAccount())) === 'done') {
+      const result = await dispatch(deleteAccount());
+      if (result === 'done') {
         onClose();
         showToast(t('account.deletion.done'));
+      } else if (result === 'signInRequired') {
+        onClose();
+        showToast(t('account.deletion.aborted'), 'error');
       }
     },
   });

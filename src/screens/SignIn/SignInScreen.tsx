@@ -17,7 +17,7 @@ type Step = 'target' | 'code' | 'guestUpload' | 'done';
 
 export function SignInScreen() {
   const {t} = useTranslation();
-  const {services} = useCore();
+  const {services, getState} = useCore();
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const guestRunCount = useAppSelector(selectGuestRunCount);
@@ -34,6 +34,15 @@ export function SignInScreen() {
   function finishSignIn() {
     goHome();
     showToast(t('account.signIn.signedIn'));
+  }
+
+  function offerGuestUpload() {
+    // Read from the store, since the sign-in itself can add guest runs.
+    if (selectGuestRunCount(getState()) > 0) {
+      setStep('guestUpload');
+    } else {
+      finishSignIn();
+    }
   }
 
   function uploadAndFinish() {
@@ -59,7 +68,7 @@ export function SignInScreen() {
           request={request}
           onResent={setRequest}
           onChangeTarget={() => setStep('target')}
-          onSignedIn={guestRunCount > 0 ? () => setStep('guestUpload') : finishSignIn}
+          onSignedIn={offerGuestUpload}
         />
       );
     }

@@ -58,17 +58,32 @@ test.each([
 
 test('repeats a deletion with the token of the deleted account', async () => {
   const {accountApi, userId} = await createSignedInClient();
-  await accountApi.deleteAccount();
+  await accountApi.deleteAccount(userId);
 
-  await accountApi.deleteAccount();
+  await accountApi.deleteAccount(userId);
 
   expect((await getAdminFirestore().doc(`users/${userId}`).get()).exists).toBe(false);
 });
 
 test('refuses a deletion from a signed-out caller', async () => {
-  await expect(createTestClient().accountApi.deleteAccount()).rejects.toMatchObject({
-    code: 'functions/unauthenticated',
-  });
+  const callDeleteAccount = httpsCallable(createTestClient().functions, 'deleteAccount');
+
+  await expect(callDeleteAccount()).rejects.toMatchObject({code: 'functions/unauthenticated'});
+});
+
+test('confirms a deletion after the session has ended', async () => {
+  const {accountApi, userId} = await createSignedInClient();
+  await accountApi.deleteAccount(userId);
+  await accountApi.refreshSession();
+
+  expect(await accountApi.deleteAccount(userId)).toBe('deleted');
+});
+
+test('requires a sign-in to delete an account whose session has ended', async () => {
+  const {accountApi, userId} = await createSignedInClient();
+  await accountApi.signOut();
+
+  expect(await accountApi.deleteAccount(userId)).toBe('signInRequired');
 });
 
 test.each([

@@ -10,7 +10,7 @@ import type {
 import type {AccountApi} from './account';
 import type {FirebaseClient} from './firebaseClient';
 
-const SIGN_IN_TIMEOUT_MS = 30_000;
+const CALL_TIMEOUT_MS = 30_000;
 const DELETION_TIMEOUT_MS = 120_000;
 
 /** The SDK ends a session itself for a disabled user or an expired token, but not for these. */
@@ -24,16 +24,52 @@ export function createAccountApi({auth, functions}: FirebaseClient): AccountApi 
   const callRequestCode = httpsCallable<SignInTarget, RequestCodeResponse>(
     functions,
     'requestCode',
-    {timeout: SIGN_IN_TIMEOUT_MS},
+    {timeout: CALL_TIMEOUT_MS},
   );
   const callVerifyCode = httpsCallable<VerifyCodeRequest, VerifyCodeResponse>(
     functions,
     'verifyCode',
-    {timeout: SIGN_IN_TIMEOUT_MS},
+    {timeout: CALL_TIMEOUT_MS},
   );
   const callDeleteAccount = httpsCallable(functions, 'deleteAccount', {
     timeout: DELETION_TIMEOUT_MS,
   });
+  const callCheckDeletion = httpsCallable<{userId: string}, {isDeleted: boolean}>(
+    functions,
+    'checkDeletion',
+    {timeout: CALL_TIMEOUT_MS},
+  );
+
+  async function refreshSession() {
+    try {
+      await auth.currentUser?.reload();
+    } catch (error) {
+      if (hasErrorCode(error, INVALID_SESSION_CODES)) {
+        await signOut(auth);
+      } else if (auth.currentUser) {
+        throw error;
+      }
+    }
+  }
+
+  async function deleteAccount(userId: string) {
+    const hasSession = () => auth.currentUser?.uid === userId;
+    await auth.authStateReady();
+    if (hasSession()) {
+      try {
+        await callDeleteAccount();
+        return 'deleted';
+      } catch (error) {
+        await refreshSession();
+        if (hasSession()) {
+          throw error;
+        }
+      }
+    }
+    // A deletion whose reply was lost ends the session, but so does any Auth error at launch.
+    const {data} = await callCheckDeletion({userId});
+    return data.isDeleted ? 'deleted' : 'signInRequired';
+  }
 
   return {
     isAvailable: true,
@@ -54,18 +90,8 @@ export function createAccountApi({auth, functions}: FirebaseClient): AccountApi 
       }
     },
     subscribeToSession: listener => onAuthStateChanged(auth, user => listener(user?.uid ?? null)),
-    async refreshSession() {
-      try {
-        await auth.currentUser?.reload();
-      } catch (error) {
-        if (hasErrorCode(error, INVALID_SESSION_CODES)) {
-          await signOut(auth);
-        } else if (auth.currentUser) {
-          throw error;
-        }
-      }
-    },
+    refreshSession,
     signOut: () => signOut(auth),
-    deleteAccount: async () => void (await callDeleteAccount()),
+    deleteAccount,
   };
 }

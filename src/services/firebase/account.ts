@@ -16,6 +16,9 @@ export interface AccountApi {
   /** Asks the server whether the session is still valid. A revoked one ends. */
   refreshSession(): Promise<void>;
   signOut(): Promise<void>;
-  /** Removes the signed-in user's cloud data and Auth user. Can be repeated. */
-  deleteAccount(): Promise<void>;
+  /**
+   * Removes the user's cloud data and Auth user, and can be repeated. `signInRequired`: the session
+   * has ended and the account still exists.
+   */
+  deleteAccount(userId: string): Promise<'deleted' | 'signInRequired'>;
 }
