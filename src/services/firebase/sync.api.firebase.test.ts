@@ -2,7 +2,7 @@ import {Timestamp} from 'firebase-admin/firestore';
 import {setLogLevel} from 'firebase/firestore/lite';
 import {createSignedInClient, getAdminFirestore} from '../../../dev/emulators/testClients';
 import {buildRun} from '../../../dev/testing/builders';
-import {MAX_RUN_DURATION_S} from '../../domain/runs/run';
+import {MAX_NOTES_LENGTH, MAX_RUN_DURATION_S, MAX_TITLE_LENGTH} from '../../domain/runs/run';
 import {ServerUnavailableError} from './sync';
 import {PAGE_SIZE} from './sync.api';
 import {runCodec} from './syncDocuments';
@@ -57,6 +57,26 @@ test('writes a 48-hour run with 2,000 laps and pauses', async () => {
   await syncApi.writeRun(userId, run, null);
 
   expect((await syncApi.listRunChanges(userId, null)).rows[0].laps).toEqual(run.laps);
+});
+
+test.each([
+  ['emoji', '🏃'],
+  ['CJK text', '跑'],
+])('writes a title and notes of %s at their length limits', async (_, character) => {
+  const title = character.repeat(MAX_TITLE_LENGTH / character.length);
+  const notes = character.repeat(MAX_NOTES_LENGTH / character.length);
+
+  await syncApi.writeRun(userId, buildRun({title, notes}), null);
+
+  expect((await runsRef.doc('run-1').get()).data()).toMatchObject({title, notes});
+});
+
+test('does not write a run that a pull would skip', async () => {
+  const run = buildRun({pauses: [{atS: 10, durationS: NaN}]});
+
+  await expect(syncApi.writeRun(userId, run, null)).rejects.toThrow(
+    'Row fails its document schema',
+  );
 });
 
 test('writes a title that was cut inside an emoji', async () => {

@@ -121,7 +121,17 @@ function createDocumentCodec<Row extends object>(schema: AnyObjectSchema) {
   }
 
   return {
-    encodeRow: (row: Row) => pickFields(row),
+    /**
+     * Throws for a row that `decodeDocument` would skip. It would count as synced, leave the phone at
+     * sign-out and never come back.
+     */
+    encodeRow(row: Row) {
+      const fields = pickFields(row);
+      if (!strictSchema.isValidSync(fields)) {
+        throw new Error('Row fails its document schema');
+      }
+      return fields;
+    },
     /** Returns null for a malformed document. */
     decodeDocument: (data: object) =>
       strictSchema.isValidSync(data) ? (pickFields(data) as Row) : null,
