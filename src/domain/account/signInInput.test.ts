@@ -1,9 +1,15 @@
-import {extractCodeDigits, formatSignInTarget, parseSignInTarget} from './signInInput';
+import {
+  applyCodeEdit,
+  extractCodeDigits,
+  formatSignInTarget,
+  parseSignInTarget,
+} from './signInInput';
 
 test.each([
   ['email', '  Runner@Example.COM ', 'runner@example.com'],
   ['email', 'ｒｕｎｎｅｒ＠ｅｘａｍｐｌｅ．ｃｏｍ', 'runner@example.com'],
   ['email', "o'neill+pods@mail.example.org", "o'neill+pods@mail.example.org"],
+  ['email', 'runner@example。com', 'runner@example.com'],
   ['phone', '+1 (202) 555-0143', '+12025550143'],
   ['phone', '(+44) 20.7946.0958', '+442079460958'],
   ['phone', '+44 (0)20 7946 0958', '+442079460958'],
@@ -45,9 +51,19 @@ test.each([
   [' 012 345\n', '012345'],
   ['012-345', '012345'],
   ['０１２３４５', '012345'],
+  ['٠١٢٣٤٥', '012345'],
   ['0123456', '012345'],
   ['At 9:41, 012345 is your Instep code. It expires in 10 minutes.', '012345'],
   ['no digits', ''],
 ])('reads the code in %j as %j', (typedText, expectedCode) => {
   expect(extractCodeDigits(typedText)).toBe(expectedCode);
+});
+
+test.each([
+  ['98', '987', '987'],
+  ['98', '9', '9'],
+  ['98', '98012 345', '012345'],
+  ['01', '012345', '012345'],
+])('edits the code %j with the field text %j to %j', (previousCode, fieldText, expectedCode) => {
+  expect(applyCodeEdit(previousCode, fieldText)).toBe(expectedCode);
 });

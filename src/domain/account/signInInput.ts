@@ -1,4 +1,4 @@
-import {parsePhoneNumberFromString} from 'libphonenumber-js';
+import {parseDigits, parsePhoneNumberFromString} from 'libphonenumber-js';
 import {string} from 'yup';
 
 export const CODE_LENGTH = 6;
@@ -22,10 +22,15 @@ const emailSchema = string()
   .email()
   .matches(/^[^.]+(\.[^.]+)*@.+\.[a-z][a-z0-9-]+$/);
 
-/** Converts full-width characters, and drops the invisible ones that a copied contact carries. */
+/**
+ * Converts full-width characters, Arabic digits and the CJK full stop, and drops the invisible
+ * characters that a copied contact carries.
+ */
 function normalizeText(text: string) {
   return text
     .normalize('NFKC')
+    .replace(/[\u0660-\u0669\u06f0-\u06f9]/g, digit => parseDigits(digit))
+    .replace(/\u3002/g, '.')
     .replace(/[\u200b-\u200f\u202a-\u202e\u2060-\u2069]/g, '')
     .trim();
 }
@@ -71,4 +76,13 @@ export function extractCodeDigits(typedText: string) {
   const text = normalizeText(typedText);
   const completeCode = /(?:^|\D)(\d{3}[\s-]?\d{3})(?!\d)/.exec(text)?.[1];
   return (completeCode ?? text).replace(/\D/g, '').slice(0, CODE_LENGTH);
+}
+
+/** Like `extractCodeDigits`, but a whole code that is pasted after `previousCode` replaces it. */
+export function applyCodeEdit(previousCode: string, fieldText: string) {
+  const appendedText = fieldText.startsWith(previousCode)
+    ? fieldText.slice(previousCode.length)
+    : '';
+  const appendedCode = extractCodeDigits(appendedText);
+  return appendedCode.length === CODE_LENGTH ? appendedCode : extractCodeDigits(fieldText);
 }

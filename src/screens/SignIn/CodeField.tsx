@@ -2,7 +2,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, TextInput, View} from 'react-native';
 import {Text} from '../../components/Text';
-import {CODE_LENGTH, extractCodeDigits} from '../../domain/account/signInInput';
+import {applyCodeEdit, CODE_LENGTH} from '../../domain/account/signInInput';
 import {CODE_LIFETIME_MIN} from '../../domain/account/signInProtocol';
 import {colors, MAX_FONT_SCALE, radii, sizes, spacing} from '../../theme';
 
@@ -47,7 +47,7 @@ export function CodeField({code, error, onChange}: CodeFieldProps) {
           autoComplete="one-time-code"
           keyboardType="number-pad"
           value={code}
-          onChangeText={text => onChange(extractCodeDigits(text))}
+          onChangeText={text => onChange(applyCodeEdit(code, text))}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
           style={styles.input}
