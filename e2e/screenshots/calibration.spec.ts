@@ -1,8 +1,6 @@
 import {runCalibrationLap, startCalibration, stopCalibration} from '../support/calibration';
-import type {CaptureOptions} from '../support/captureScreen';
+import {KM_ONLY} from '../support/captureScreen';
 import {test} from '../support/fixtures';
-
-const KM_ONLY: CaptureOptions = {units: ['km']};
 
 test.beforeEach(async ({app, page}) => {
   await app.openAsGuest();
@@ -42,6 +40,8 @@ test('saving', async ({app, page, capture}) => {
   await capture('calibration-review', KM_ONLY);
   await page.getByRole('button', {name: 'Save calibration'}).click();
   await capture('calibration-saved', KM_ONLY);
+  await page.getByRole('button', {name: 'Reset to 1.0'}).click();
+  await capture('calibration-reset', KM_ONLY);
 });
 
 test('refusal', async ({app, page, capture}) => {

@@ -1,9 +1,7 @@
 import type {AdapterState} from '../../src/services/bluetooth/bluetooth';
 import type {AppDriver} from '../support/appDriver';
-import type {CaptureOptions} from '../support/captureScreen';
+import {KM_ONLY} from '../support/captureScreen';
 import {test} from '../support/fixtures';
-
-const KM_ONLY: CaptureOptions = {units: ['km']};
 
 function setAdapterState({page}: AppDriver, state: AdapterState) {
   return page.evaluate(value => window.instep.services.bluetooth.setAdapterState(value), state);
@@ -25,6 +23,11 @@ test('scanning', async ({app, page, capture}) => {
   await page.getByRole('button', {name: 'Scan again'}).click();
   await page.evaluate(() => window.instep.services.bluetooth.failScan('locationOff'));
   await capture('device-location-off', KM_ONLY);
+  await page.getByRole('button', {name: 'Scan again'}).click();
+  await page.evaluate(() => window.instep.services.bluetooth.failScan('failed'));
+  await capture('device-scan-failed', KM_ONLY);
+  await setAdapterState(app, 'unsupported');
+  await capture('device-unsupported', KM_ONLY);
 });
 
 test('pairing', async ({app, page, capture}) => {
@@ -43,6 +46,13 @@ test('one pod', async ({app, page, capture}) => {
   await page.evaluate(() => window.instep.pairPod('left'));
   await app.openTab('Device');
   await capture('device-one-pod', KM_ONLY);
+  await page.evaluate(() => {
+    const {services, core} = window.instep;
+    for (const {id} of core.getState().pods.paired) {
+      services.bluetooth.sendMeasurement(id, new Uint8Array(3));
+    }
+  });
+  await capture('device-unreadable-packets', KM_ONLY);
   await page.getByRole('button', {name: 'Unpair Instep 7C21'}).click();
   await capture('device-unpair', KM_ONLY);
 });
@@ -57,6 +67,13 @@ test('two pods', async ({app, page, capture}) => {
   await capture('device-pod-problems', KM_ONLY);
   await setAdapterState(app, 'off');
   await capture('device-bluetooth-off', KM_ONLY);
+});
+
+test('pods in use', async ({app, page, capture}) => {
+  await app.pairPods('both');
+  await app.openTab('Device');
+  await page.evaluate(() => window.instep.core.calibration.startCalibration());
+  await capture('device-in-use', KM_ONLY);
 });
 
 test('RSC pod', async ({app, page, capture}) => {

@@ -1,6 +1,5 @@
+import {KM_ONLY} from '../support/captureScreen';
 import {expect, test} from '../support/fixtures';
-
-const KM_ONLY = {units: ['km' as const]};
 
 test('Welcome and Home on a fresh install', async ({app, page, capture}) => {
   await app.open();
@@ -44,6 +43,8 @@ test('Profile', async ({app, page, capture}) => {
   await page.getByLabel('Kilometers per week').fill('1,600');
   await page.getByRole('button', {name: 'Save'}).click();
   await capture('profile-goal-error', KM_ONLY);
+  await page.getByRole('button', {name: 'Close'}).click();
+  await capture('profile-goal-discard', KM_ONLY);
 });
 
 test('storage failures', async ({app, page, capture}) => {

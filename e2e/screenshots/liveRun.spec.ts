@@ -1,23 +1,11 @@
+import {buildWorkout} from '../../dev/testing/builders';
 import type {Workout} from '../../src/domain/workouts/workout';
+import {KM_ONLY} from '../support/captureScreen';
 import {test} from '../support/fixtures';
 
-const KM_ONLY = {units: ['km' as const]};
-
 const WORKOUT: Workout = {
-  id: 'intervals',
-  name: '6 × 400 m',
+  ...buildWorkout({fastestSPerKm: 240, slowestSPerKm: 260}),
   warmUp: {end: {type: 'lap'}, targetPace: null},
-  blocks: [
-    {
-      repetitionCount: 6,
-      work: {
-        end: {type: 'distance', distanceM: 400},
-        targetPace: {fastestSPerKm: 240, slowestSPerKm: 260},
-      },
-      recovery: {end: {type: 'time', durationS: 90}, targetPace: null},
-    },
-  ],
-  coolDown: null,
 };
 
 test.beforeEach(async ({app}) => {
@@ -92,6 +80,10 @@ test('long figures and a failed save', async ({app, page, capture}) => {
   await page.evaluate(() => {
     window.instep.services.storage.faults.areWritesFailing = true;
   });
+  await app.fastForward(6);
+  await capture('live-write-failed', KM_ONLY);
   await app.holdStopButton();
   await capture('live-save-failed', KM_ONLY);
+  await page.getByRole('button', {name: 'Discard run'}).click();
+  await capture('live-save-failed-discard', KM_ONLY);
 });

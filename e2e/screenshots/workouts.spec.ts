@@ -1,7 +1,6 @@
+import {KM_ONLY} from '../support/captureScreen';
 import {test} from '../support/fixtures';
 import {openWorkouts} from '../support/workouts';
-
-const KM_ONLY = {units: ['km' as const]};
 
 test('Workouts and the editor', async ({app, page, capture}) => {
   const pressButton = (name: string | RegExp) => page.getByRole('button', {name}).last().click();

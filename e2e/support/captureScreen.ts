@@ -18,11 +18,13 @@ const SETTLE_DURATION_MS = 350;
 
 export interface CaptureOptions {
   sizes?: Size[];
-  /** Pass `['km']` for a screen that shows no distance or pace. */
   units?: Units[];
   /** False skips the extra picture of a scrolling screen's whole length. */
   isFullLength?: boolean;
 }
+
+/** For a screen that shows no distance or pace. */
+export const KM_ONLY: CaptureOptions = {units: ['km']};
 
 /** Keeps the values that the comma-separated environment variable lists, if it is set. */
 function filterByVariable<Value extends string>(values: Value[], variableName: string) {

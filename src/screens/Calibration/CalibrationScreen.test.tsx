@@ -112,3 +112,13 @@ test('a refused result can be saved once its distance is corrected', async () =>
 
   expect(core.getState().pods.paired[0].calibrationFactor).toBe(1.0204);
 });
+
+test('screens that are recreated during a calibration open on it', async () => {
+  const core = await createTestCore();
+  await pairTestPod(core);
+  core.calibration.startCalibration();
+
+  await renderApp(core);
+
+  expect(screen.getByText('Run to your finish line')).toBeOnTheScreen();
+});

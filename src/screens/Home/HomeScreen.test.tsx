@@ -146,6 +146,30 @@ describe('Start', () => {
     expect(services.permissions.openedSettings).toEqual(['bluetooth']);
   });
 
+  test('says so when Settings does not open', async () => {
+    const {services} = await renderHome();
+    jest
+      .spyOn(services.permissions, 'openBluetoothSettings')
+      .mockRejectedValue(new Error('ENOENT'));
+    await actAndFlush(() => services.bluetooth.setAdapterState('off'));
+
+    await pressControl(/^Settings$/);
+
+    expect(screen.getByText(/^Settings didn’t open/)).toBeOnTheScreen();
+  });
+
+  test('requests location once for a double tap', async () => {
+    const {services} = await renderHome();
+    const requestPermission = jest
+      .spyOn(services.permissions, 'requestPermission')
+      .mockReturnValue(new Promise(() => {}));
+
+    await pressControl('Start run');
+    await pressControl('Start run');
+
+    expect(requestPermission.mock.calls).toEqual([['location']]);
+  });
+
   test('records although the notification permission is refused', async () => {
     const {services, getActiveRun} = await renderHome();
     services.permissions.statuses.notifications = 'requestable';

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet} from 'react-native';
 import {Dialog} from '../../components/Dialog';
 import {EmptyState} from '../../components/EmptyState';
+import {useDoubleTapGuard} from '../../hooks/useDoubleTapGuard';
 import {spacing} from '../../theme';
 import {useRunTotals} from './useRunTotals';
 import type {StopFlow} from './useStopFlow';
@@ -12,12 +13,14 @@ export function EndingFailure({stopFlow}: {stopFlow: StopFlow}) {
   const {t} = useTranslation();
   const totals = useRunTotals();
   const [isConfirming, setIsConfirming] = useState(false);
+  // The dialog's discard button appears close to the one that opens it.
+  const guardTap = useDoubleTapGuard();
   const {ending} = stopFlow;
   const closeDialog = () => setIsConfirming(false);
   const discardAction = {
     label: t('liveRun.discard'),
     variant: 'dangerText',
-    onPress: () => setIsConfirming(true),
+    onPress: () => guardTap(() => setIsConfirming(true)),
   } as const;
 
   function discardRun() {
@@ -43,7 +46,11 @@ export function EndingFailure({stopFlow}: {stopFlow: StopFlow}) {
         message={t('liveRun.endingFailure.discardMessage', {...totals})}
         actions={[
           {label: t('liveRun.endingFailure.keep'), onPress: closeDialog},
-          {label: t('liveRun.endingFailure.confirm'), variant: 'dangerText', onPress: discardRun},
+          {
+            label: t('liveRun.endingFailure.confirm'),
+            variant: 'dangerText',
+            onPress: () => guardTap(discardRun),
+          },
         ]}
         onClose={closeDialog}
       />

@@ -97,8 +97,9 @@ describe('after a failed save', () => {
     return core;
   }
 
-  async function discardRun() {
+  async function discardRun({runFor}) {
     await pressControl('Discard run');
+    await runFor(1);
     await pressControl('Discard for good');
   }
 
@@ -122,16 +123,26 @@ describe('after a failed save', () => {
     const core = await renderFailedSave();
     core.services.storage.faults.areWritesFailing = false;
 
-    await discardRun();
+    await discardRun(core);
 
     expect(screen.getByRole('button', {name: 'Start run'})).toBeOnTheScreen();
     expect(listDistancesM(core)).toEqual([]);
   });
 
-  test('a discard that fails too is explained', async () => {
-    await renderFailedSave();
+  test('a double tap does not discard the run', async () => {
+    const core = await renderFailedSave();
+    core.services.storage.faults.areWritesFailing = false;
 
-    await discardRun();
+    await pressControl('Discard run');
+    await pressControl('Discard for good');
+
+    expect(core.getState().recording.activeRun.phase).toBe('saving');
+  });
+
+  test('a discard that fails too is explained', async () => {
+    const core = await renderFailedSave();
+
+    await discardRun(core);
 
     expect(screen.getByText('Couldn’t discard your run')).toBeOnTheScreen();
   });
