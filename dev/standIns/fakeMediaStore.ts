@@ -33,9 +33,6 @@ export function createFakeMediaStore(files: TemporaryFiles, clock: Clock) {
       urls.delete(url);
       await files.removeFile(url);
     },
-    async removeAll() {
-      await Promise.all([...urls].map(store.remove));
-    },
   };
   return store;
 }

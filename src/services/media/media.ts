@@ -59,7 +59,6 @@ export interface MediaStore {
   get(url: string): Promise<string>;
   /** Does nothing if nothing is stored at `url`. */
   remove(url: string): Promise<void>;
-  removeAll(): Promise<void>;
 }
 
 export interface MediaServices {

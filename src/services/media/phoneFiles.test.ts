@@ -82,11 +82,11 @@ test('a stored image survives a move of the app container', async () => {
   expect(readBytes(uri)).toEqual([7, 8]);
 });
 
-test.each(['remove', 'removeAll'])('get rejects after %s', async methodName => {
+test('get rejects after remove', async () => {
   const {store} = createServices();
   const {url} = await store.put(createPickedImage());
 
-  await store[methodName](url);
+  await store.remove(url);
 
   await expect(store.get(url)).rejects.toThrow('ENOENT');
 });

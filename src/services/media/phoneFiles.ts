@@ -107,6 +107,5 @@ export function createPhoneMediaStore(
     },
     get: url => files.copyFile(convertToUri(resolvePath(url))),
     remove: url => directory.removeFile(resolvePath(url)),
-    removeAll: () => directory.removeOldFiles(0),
   };
 }
