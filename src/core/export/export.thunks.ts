@@ -29,14 +29,13 @@ export interface RunArchive extends SharedFile {
   missingRunCount: number;
 }
 
-/** Returns the run's current row once its samples are on the phone, or else undefined. */
+/** Tries to download the run's samples if they are absent, and returns its current row. */
 async function loadRun({getState, syncEngine}: Core, runId: string) {
   if (selectVisibleRun(getState(), runId)?.isDownloaded === false) {
     // A failure leaves `isDownloaded` false, and the callers report that.
     await Promise.allSettled([syncEngine.downloadRun(runId)]);
   }
-  const run = selectVisibleRun(getState(), runId);
-  return run?.isDownloaded ? run : undefined;
+  return selectVisibleRun(getState(), runId);
 }
 
 /** Writes one run to a temporary file. Downloads it first, or throws `RunNotDownloadedError`. */
@@ -47,7 +46,7 @@ export function exportRun(
 ): AppThunk<Promise<SharedFile>> {
   return async (_dispatch, _getState, core) => {
     const run = await loadRun(core, runId);
-    if (!run) {
+    if (!run?.isDownloaded) {
       throw new RunNotDownloadedError(`The samples of run ${runId} are not on this phone`);
     }
     const fileName = `${getRunFileStem(run)}.${format}`;
@@ -99,8 +98,11 @@ async function writeArchive(
   for (const listedRun of runs) {
     throwIfAborted(signal);
     const run = await loadRun(core, listedRun.id);
-    indexRows.push(formatRunIndexRow(run ?? listedRun, run ? await addRun(run) : null));
-    missingRunCount += run ? 0 : 1;
+    // A sync may have deleted the run since the export began.
+    if (run) {
+      indexRows.push(formatRunIndexRow(run, run.isDownloaded ? await addRun(run) : null));
+      missingRunCount += run.isDownloaded ? 0 : 1;
+    }
     completedS += listedRun.durationS;
   }
   await archive.writeEntry(INDEX_FILE_NAME, writeBytes => writeBytes(strToU8(indexRows.join(''))));

@@ -4,6 +4,7 @@ import {createSampleData} from '../../../dev/sampleData/sampleData';
 import {buildTaskControl} from '../../../dev/testing/buildTaskControl';
 import {createTestCore} from '../../../dev/testing/createTestCore';
 import {signInTestUser} from '../../../dev/testing/signInTestUser';
+import {runEdited} from '../runs/runs.slice';
 import {exportAllRuns} from './export.thunks';
 
 const SHORT_RUN = {durationS: 400, speedMps: 4, isNoisy: false, startedAt: Date.UTC(2027, 0, 8, 7)};
@@ -14,8 +15,9 @@ async function createCoreWithRuns(optionsList) {
   return core;
 }
 
-async function exportArchive(core, format = 'fit') {
-  const {uri, missingRunCount} = await core.dispatch(exportAllRuns(format, buildTaskControl()));
+async function exportArchive(core, format = 'fit', onProgress = () => {}) {
+  const control = {...buildTaskControl(), onProgress};
+  const {uri, missingRunCount} = await core.dispatch(exportAllRuns(format, control));
   const entries = unzipSync(core.services.media.files.readFile(uri).bytes);
   return {entries, missingRunCount, indexText: Buffer.from(entries['runs.csv']).toString()};
 }
@@ -45,6 +47,19 @@ test('deleted runs and those of another account are left out', async () => {
   const core = await createCoreWithRuns([{row: {deleted: true}}, {row: {userId: 'other-user'}}]);
 
   expect(Object.keys((await exportArchive(core)).entries)).toEqual(['runs.csv']);
+});
+
+test('a run that is deleted during the export is neither listed nor missing', async () => {
+  const core = await createCoreWithRuns([{}]);
+  const oldRun = await createSampleData(core).addRun({...SHORT_RUN, title: 'Old', startedAt: 1});
+  const deletion = runEdited({id: oldRun.id, changes: {deleted: true}, wallTimeMs: Date.now()});
+
+  const {missingRunCount, indexText} = await exportArchive(core, 'fit', () =>
+    core.dispatch(deletion),
+  );
+
+  expect(missingRunCount).toBe(0);
+  expect(indexText).not.toContain('Old');
 });
 
 test('a title and notes stay text in a spreadsheet', async () => {

@@ -3,7 +3,7 @@ import {createFitEncoder} from '../../domain/export/fitEncoder';
 import {createGpxEncoder} from '../../domain/export/gpxEncoder';
 import type {ExportFormat} from '../../domain/export/runEncoder';
 import type {Run} from '../../domain/runs/run';
-import {getChunkCount} from '../../domain/samples/samples';
+import {getChunkCount, type Samples} from '../../domain/samples/samples';
 import type {Core} from '../core';
 import type {WriteBytes} from '../share/fileTask';
 
@@ -18,6 +18,22 @@ async function createEncoder({summaryStore}: Core, run: Run, format: ExportForma
   }
 }
 
+function getChunkDistanceM(run: Run, chunk: Samples) {
+  return chunk.distanceM.reduce((sumM, distanceM) => sumM + distanceM, 0) * run.distanceScale;
+}
+
+/** The run's distance that no readable chunk holds, divided by the number of lost chunks. */
+async function getLostChunkDistanceM({chunkStore}: Core, run: Run) {
+  let remainingM = run.distanceM;
+  let lostChunkCount = 0;
+  for (let chunkIndex = 0; chunkIndex < getChunkCount(run.durationS); chunkIndex++) {
+    const chunk = await chunkStore.readChunk(run.id, chunkIndex);
+    remainingM -= chunk ? getChunkDistanceM(run, chunk) : 0;
+    lostChunkCount += chunk ? 0 : 1;
+  }
+  return Math.max(0, remainingM) / Math.max(1, lostChunkCount);
+}
+
 /** Encodes a downloaded run one chunk at a time; each read from storage frees the JS thread. */
 export async function writeRun(
   core: Core,
@@ -27,11 +43,18 @@ export async function writeRun(
 ) {
   const encoder = await createEncoder(core, run, format);
   const chunkCount = getChunkCount(run.durationS);
+  let distanceM = 0;
+  let lostChunkDistanceM: number | undefined;
   await output.writeBytes(encoder.encodeHeader());
   for (let chunkIndex = 0; chunkIndex < chunkCount; chunkIndex++) {
     const chunk = await core.chunkStore.readChunk(run.id, chunkIndex);
     if (chunk) {
-      await output.writeBytes(encoder.encodeChunk(chunk));
+      await output.writeBytes(encoder.encodeChunk(chunk, distanceM));
+      distanceM += getChunkDistanceM(run, chunk);
+    } else {
+      // Otherwise this distance would appear in the run's last second, as a sprint.
+      lostChunkDistanceM ??= await getLostChunkDistanceM(core, run);
+      distanceM += lostChunkDistanceM;
     }
     output.onProgress((chunkIndex + 1) / chunkCount);
   }

@@ -69,8 +69,6 @@ function formatRow(cells: (string | number)[]) {
 
 /** One row per second and pod. `distance` is the run's total at the end of that second. */
 export function createCsvEncoder(run: Run): RunEncoder {
-  let distanceM = 0;
-
   function formatGaitCells(pod: PodColumns, index: number) {
     return GAIT_FIELD_FORMATS.map(({name, scale}) => {
       const factor = name === 'speedMps' || name === 'strideM' ? run.distanceScale : 1;
@@ -78,7 +76,8 @@ export function createCsvEncoder(run: Run): RunEncoder {
     }).join(',');
   }
 
-  function encodeChunk(chunk: Samples) {
+  function encodeChunk(chunk: Samples, startDistanceM: number) {
+    let distanceM = startDistanceM;
     const route = mapRouteBySecond(chunk);
     const rows: string[] = [];
     for (let index = 0; index < chunk.secondCount; index++) {

@@ -72,7 +72,6 @@ export function createFitEncoder(run: Run, summary: RunSummary): RunEncoder {
   let writtenLapCount = 0;
   let pausedS = 0;
   let lapStart = {timestamp: startTimestamp, pausedS};
-  let distanceM = 0;
 
   /** Valid while `timeS` lies between the last pause written and the next. */
   function getTimestamp(timeS: number) {
@@ -153,7 +152,8 @@ export function createFitEncoder(run: Run, summary: RunSummary): RunEncoder {
     return NO_BYTES;
   }
 
-  function encodeChunk(chunk: Samples) {
+  function encodeChunk(chunk: Samples, startDistanceM: number) {
+    let distanceM = startDistanceM;
     const columns = buildRunColumns(run, chunk);
     const route = mapRouteBySecond(chunk);
     for (let index = 0; index < chunk.secondCount; index++) {

@@ -15,7 +15,8 @@ export const EXPORT_MIME_TYPES: Record<ExportFormat, string> = {
 /** Encodes a run piece by piece. The file is the results of all calls, in order. */
 export interface RunEncoder {
   encodeHeader(): Uint8Array;
-  encodeChunk(chunk: Samples): Uint8Array;
+  /** `startDistanceM` is the run's corrected distance at the start of `chunk`. */
+  encodeChunk(chunk: Samples, startDistanceM: number): Uint8Array;
   encodeFooter(): Uint8Array;
 }
 

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import {unzipSync} from 'fflate';
 import {concatBytes} from '../../utils/concatBytes';
-import {createZipEncoder} from './zipEncoder';
+import {ArchiveTooLargeError, createZipEncoder} from './zipEncoder';
 
 const slices = fc
   .tuple(
@@ -23,4 +23,11 @@ test('an entry that is written in slices of any size unpacks to the same bytes',
     }),
     {numRuns: 40},
   );
+});
+
+test('an archive over its size limit is refused', () => {
+  const zip = createZipEncoder(100);
+  zip.startEntry('run.fit').encodeEnd();
+
+  expect(zip.encodeDirectory).toThrow(ArchiveTooLargeError);
 });

@@ -2,6 +2,10 @@ import {Deflate, Zip, ZipPassThrough} from 'fflate';
 import {concatBytes} from '../../utils/concatBytes';
 
 const DEFLATE_METHOD = 8;
+/** fflate writes no ZIP64 records, so a larger offset would wrap around. */
+const MAX_ARCHIVE_BYTE_COUNT = 0xffffffff;
+
+export class ArchiveTooLargeError extends Error {}
 
 /**
  * fflate's `ZipDeflate` collects an entry's first 96 KB and then compresses them in one long call.
@@ -22,15 +26,24 @@ class DeflatedEntry extends ZipPassThrough {
 }
 
 /** Encodes a ZIP archive piece by piece. The file is the results of all calls, in order. */
-export function createZipEncoder() {
+export function createZipEncoder(maxByteCount = MAX_ARCHIVE_BYTE_COUNT) {
   const output: Uint8Array[] = [];
+  let byteCount = 0;
   const zip = new Zip((error, bytes) => {
     if (error) {
       throw error;
     }
     output.push(bytes);
   });
-  const takeOutput = () => concatBytes(output.splice(0));
+
+  function takeOutput() {
+    const bytes = concatBytes(output.splice(0));
+    byteCount += bytes.length;
+    if (byteCount > maxByteCount) {
+      throw new ArchiveTooLargeError(`The archive exceeds maxByteCount ${maxByteCount}`);
+    }
+    return bytes;
+  }
 
   /** An entry must end before the next one starts. */
   function startEntry(fileName: string) {

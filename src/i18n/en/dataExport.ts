@@ -15,6 +15,10 @@ export const dataExport = {
     title: 'This run isn’t on your phone yet',
     message: 'Check your connection, then choose a format to try again.',
   },
+  tooLarge: {
+    title: 'The archive would be over 4 GB',
+    message: 'FIT files are much smaller than CSV files. You can also export runs one by one.',
+  },
   archive: {
     title: 'Export all runs',
     noRuns: 'No runs to export yet',
