@@ -2,6 +2,8 @@ import {mkdir, writeFile} from 'node:fs/promises';
 import path from 'node:path';
 import {SAMPLE_WORKOUT} from '../../dev/sampleData/trainingPlan';
 import {PROJECT_DIRECTORY} from '../../dev/scripts/processes';
+import {runsAdded} from '../../src/core/runs/runs.slice';
+import type {Run} from '../../src/domain/runs/run';
 import type {AppDriver} from '../support/appDriver';
 import type {CaptureOptions} from '../support/captureScreen';
 import {expect, test} from '../support/fixtures';
@@ -33,6 +35,10 @@ function updateMediaStore({page}: AppDriver, changes: {delayMs?: number; isFaili
     values => void Object.assign(window.instep.services.media.store, values),
     changes,
   );
+}
+
+function replaceRun({page}: AppDriver, run: Run) {
+  return page.evaluate(action => void window.instep.core.dispatch(action), runsAdded([run]));
 }
 
 test.beforeEach(({app}) => app.openAsGuest());
@@ -102,12 +108,34 @@ test('share preview states', async ({app, capture}) => {
   await capture('share-too-large', STATE_OPTIONS);
 });
 
+test('share preview of a run that is not on the phone', async ({app, capture}) => {
+  const {page} = app;
+  const run = await app.addRun({title: 'Morning run'});
+  await openSharePreview(app, 'Morning run');
+
+  await page.evaluate(async row => {
+    const {core} = window.instep;
+    core.syncEngine.downloadRun = () => new Promise(() => {});
+    await core.summaryStore.removeSummaries([row]);
+  }, run);
+  await replaceRun(app, {...run, isDownloaded: false});
+  await capture('share-loading', STATE_OPTIONS);
+
+  await app.setOnline(false);
+  await capture('share-offline', STATE_OPTIONS);
+
+  await page.evaluate(() => {
+    window.instep.core.syncEngine.downloadRun = () => Promise.reject(new Error('Unavailable'));
+  });
+  await app.setOnline(true);
+  await expect(page.getByRole('button', {name: 'Try again'}).last()).toBeVisible();
+  await capture('share-download-failed', STATE_OPTIONS);
+});
+
 test('share preview of a run that was deleted', async ({app, capture}) => {
   const run = await app.addRun({title: 'Morning run'});
   await openSharePreview(app, 'Morning run');
-  await app.page.evaluate(row => {
-    window.instep.core.dispatch({type: 'runs/runsAdded', payload: [{...row, deleted: true}]});
-  }, run);
+  await replaceRun(app, {...run, deleted: true});
   await capture('share-deleted', STATE_OPTIONS);
 });
 

@@ -1,6 +1,8 @@
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {colors, radii, spacing} from '../theme';
+import {isWithinDoubleTap} from '../utils/doubleTap';
 import {Button} from './Button';
 import {Text} from './Text';
 
@@ -16,6 +18,15 @@ interface TaskProgressProps {
 
 export function TaskProgress({label, percent, onCancel}: TaskProgressProps) {
   const {t} = useTranslation();
+  const [shownAtMs] = useState(Date.now);
+
+  // Cancel appears where the button that started the task was.
+  function cancelTask() {
+    if (!isWithinDoubleTap(shownAtMs)) {
+      onCancel();
+    }
+  }
+
   return (
     <View style={styles.container}>
       <View
@@ -36,7 +47,7 @@ export function TaskProgress({label, percent, onCancel}: TaskProgressProps) {
           <View style={[styles.fill, {width: `${Math.max(MIN_FILLED_PCT, percent)}%`}]} />
         </View>
       </View>
-      <Button variant="secondary" size="small" label={t('common.cancel')} onPress={onCancel} />
+      <Button variant="secondary" size="small" label={t('common.cancel')} onPress={cancelTask} />
     </View>
   );
 }

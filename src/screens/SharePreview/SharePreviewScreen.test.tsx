@@ -3,16 +3,33 @@ import {createSampleData} from '../../../dev/sampleData/sampleData';
 import {createTestCore, restartTestCore} from '../../../dev/testing/createTestCore';
 import {actAndFlush, pressControl, renderApp} from '../../../dev/testing/renderApp';
 import {config} from '../../config';
+import {runEdited} from '../../core/runs/runs.slice';
+
+/** One RSC pod gives the fewest cards, which keeps rendering and queries fast. */
+const BASIC_RUN = {durationS: 600, sides: ['single'], profile: 'rsc'};
 
 async function renderPreview(runOptions = {}) {
   const core = await createTestCore();
-  const run = await createSampleData(core).addRun({durationS: 600, ...runOptions});
+  const run = await createSampleData(core).addRun({...BASIC_RUN, ...runOptions});
   await renderApp(core, 'SharePreview', {runId: run.id});
-  return {core, ...core.services};
+  return {core, run, ...core.services};
 }
 
 function listDestinations(media) {
   return media.sentFiles.map(({destination}) => destination);
+}
+
+/** Stops `Date.now()`, so that consecutive presses are a double tap until the time is advanced. */
+function freezeDate() {
+  const startMs = Date.now();
+  const getNowMs = jest.spyOn(Date, 'now').mockReturnValue(startMs);
+  return {advanceDate: durationMs => getNowMs.mockReturnValue(startMs + durationMs)};
+}
+
+function editRun(core, run, changes) {
+  return actAndFlush(() =>
+    core.dispatch(runEdited({id: run.id, changes, wallTimeMs: run.updatedAt + 1})),
+  );
 }
 
 afterEach(() => jest.restoreAllMocks());
@@ -116,13 +133,81 @@ test('switching the route off replaces the image that showed it', async () => {
 test('Cancel during a slow store sends nothing and leaves no file', async () => {
   const {media, clock} = await renderPreview();
   media.store.delayMs = 5000;
+  const {advanceDate} = freezeDate();
   await pressControl('More');
+  advanceDate(1000);
 
   await pressControl('Cancel');
   await actAndFlush(() => clock.advanceTime(10_000));
 
   expect(media.sentFiles).toEqual([]);
   expect(media.files.listFileNames()).toEqual([]);
+});
+
+test('the second tap of a double tap does not cancel', async () => {
+  const {media, clock} = await renderPreview();
+  media.store.delayMs = 5000;
+  freezeDate();
+  await pressControl('More');
+
+  await pressControl('Cancel');
+  await actAndFlush(() => clock.advanceTime(10_000));
+
+  expect(listDestinations(media)).toEqual(['shareSheet']);
+});
+
+test('a double tap on Save to album saves once', async () => {
+  const {media} = await renderPreview();
+  freezeDate();
+
+  await pressControl('Save to album');
+  await pressControl('Save to album');
+
+  expect(listDestinations(media)).toEqual(['album']);
+});
+
+test('an image that outgrows the limit while the chat apps are listed is not sent', async () => {
+  const {core, run, media} = await renderPreview();
+  await pressControl('Share to chat app');
+  await editRun(core, run, {title: 'Edited on another phone'});
+  jest.replaceProperty(config, 'chatAppImageLimitBytes', 100);
+
+  await pressControl('WhatsApp');
+
+  expect(await screen.findByText(/^Image too large/)).toBeTruthy();
+  expect(media.sentFiles).toEqual([]);
+});
+
+test('deleting the run while its image is created sends nothing and leaves no file', async () => {
+  const {core, run, media, clock} = await renderPreview();
+  media.store.delayMs = 5000;
+  await pressControl('More');
+
+  await editRun(core, run, {deleted: true});
+  await actAndFlush(() => clock.advanceTime(10_000));
+
+  expect(media.sentFiles).toEqual([]);
+  expect(media.files.listFileNames()).toEqual([]);
+});
+
+test('leaving the screen while the image is created sends nothing', async () => {
+  const {media, clock} = await renderPreview();
+  media.store.delayMs = 5000;
+  await pressControl('More');
+
+  await pressControl('Back');
+  await actAndFlush(() => clock.advanceTime(10_000));
+
+  expect(media.sentFiles).toEqual([]);
+});
+
+test('the route cannot be switched while the image is created', async () => {
+  const {media} = await renderPreview();
+  media.store.delayMs = 5000;
+
+  await pressControl('More');
+
+  expect(screen.getByRole('switch', {name: 'Include route'})).toBeDisabled();
 });
 
 test('a failing store shows an error and leaves no file', async () => {

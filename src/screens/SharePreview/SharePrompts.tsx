@@ -6,7 +6,7 @@ import type {IconName} from '../../components/Icon';
 import {ListRow} from '../../components/ListRow';
 import {Sheet} from '../../components/Sheet';
 import {config} from '../../config';
-import {useCore} from '../../hooks/useCore';
+import {useSystemSettings} from '../../hooks/useSystemSettings';
 import type {ChatApp} from '../../services/media/media';
 import type {ShareActions} from './useShareActions';
 
@@ -19,12 +19,12 @@ const CHAT_APP_ICONS: Record<ChatApp, IconName> = {
 
 export function SharePrompts({actions}: {actions: ShareActions}) {
   const {t} = useTranslation();
-  const {permissions} = useCore().services;
+  const {openAppSettings} = useSystemSettings();
   const {prompt, chatApps, startAction, closePrompt} = actions;
 
   function openSettings() {
     closePrompt();
-    void permissions.openAppSettings();
+    openAppSettings();
   }
 
   return (

@@ -16,9 +16,10 @@ import type {Run} from '../../domain/runs/run';
 import {useCancellableTask} from '../../hooks/useCancellableTask';
 import {useCore} from '../../hooks/useCore';
 import type {ChatApp} from '../../services/media/media';
+import {isWithinDoubleTap} from '../../utils/doubleTap';
 import type {ImageSegment} from './image/listImageSegments';
 
-/** `chatApp` checks the size limit and lets the user pick an app. */
+/** `chatApp` lets the user pick an app. */
 export type ShareAction = ImageDestination | 'chatApp';
 export type SharePrompt = 'permission' | 'tooLarge' | 'chatApps';
 
@@ -32,6 +33,7 @@ export function useShareActions(run: Run, segments: ImageSegment[]) {
   const [chatApps, setChatApps] = useState<ChatApp[]>([]);
   const [lastAction, setLastAction] = useState<ShareAction>('chatApp');
   const cache = useRef<{segments: ImageSegment[]; image: ShareImage} | null>(null);
+  const savedAtMs = useRef(0);
 
   useEffect(() => () => void dispatch(cleanUpSharedFiles()), [dispatch]);
 
@@ -56,40 +58,46 @@ export function useShareActions(run: Run, segments: ImageSegment[]) {
   }
 
   async function saveToAlbum(control: TaskControl) {
+    // Saving an existing image can end between the two taps of a double tap.
+    if (isWithinDoubleTap(savedAtMs.current)) {
+      return;
+    }
     if (!(await dispatch(requestAlbumAccess()))) {
       setPrompt('permission');
       return;
     }
     await dispatch(sendShareImage(await getImage(control), 'album', control.signal));
+    savedAtMs.current = Date.now();
     showToast(t('share.saved'));
   }
 
-  async function shareToChatApp(control: TaskControl) {
-    const image = await getImage(control);
-    if (!isWithinChatAppLimit(image)) {
-      setPrompt('tooLarge');
-      return;
-    }
+  async function chooseChatApp(image: ShareImage, signal: AbortSignal) {
     const installedApps = await services.media.sharing.listChatApps();
+    throwIfAborted(signal);
     if (installedApps === null) {
-      await dispatch(sendShareImage(image, 'shareSheet', control.signal));
+      await dispatch(sendShareImage(image, 'shareSheet', signal));
     } else {
       setChatApps(installedApps);
       setPrompt('chatApps');
     }
   }
 
+  async function shareImage(action: Exclude<ShareAction, 'album'>, control: TaskControl) {
+    const image = await getImage(control);
+    if (action !== 'shareSheet' && !isWithinChatAppLimit(image)) {
+      setPrompt('tooLarge');
+    } else if (action === 'chatApp') {
+      await chooseChatApp(image, control.signal);
+    } else {
+      await dispatch(sendShareImage(image, action, control.signal));
+    }
+  }
+
   function startAction(action: ShareAction) {
-    void startTask(async control => {
+    void startTask(control => {
       setPrompt(null);
       setLastAction(action);
-      if (action === 'album') {
-        await saveToAlbum(control);
-      } else if (action === 'chatApp') {
-        await shareToChatApp(control);
-      } else {
-        await dispatch(sendShareImage(await getImage(control), action, control.signal));
-      }
+      return action === 'album' ? saveToAlbum(control) : shareImage(action, control);
     });
   }
 
