@@ -9,7 +9,8 @@ async function printResult(tracePath: string) {
   const route = samples.route;
   console.log(
     JSON.stringify({
-      run,
+      // Without the random ID, equal traces print equal lines.
+      run: {...run, id: undefined},
       averages,
       balance,
       splits: splits.km,
