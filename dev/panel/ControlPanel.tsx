@@ -1,40 +1,30 @@
-import type {ComponentType} from 'react';
 import type {SectionProps} from './controls';
+import {AccountSection} from './sections/AccountSection';
+import {MediaSection} from './sections/MediaSection';
+import {OutputSection} from './sections/OutputSection';
+import {PermissionsSection} from './sections/PermissionsSection';
+import {PhoneSection} from './sections/PhoneSection';
+import {PushSection} from './sections/PushSection';
+import {RunnerSection} from './sections/RunnerSection';
+import {SampleDataSection} from './sections/SampleDataSection';
+import {SimulatedPodsSection} from './sections/SimulatedPodsSection';
+import {TimeSection} from './sections/TimeSection';
+import {TraceSection} from './sections/TraceSection';
 
-/** Sections that are not listed here follow in alphabetical order. */
-const LEADING_SECTION_NAMES = [
-  'RunnerSection',
-  'TimeSection',
-  'SampleDataSection',
-  'TraceSection',
-  'SimulatedPodsSection',
-  'PhoneSection',
-  'PermissionsSection',
-  'OutputSection',
-];
-
-const sectionModules = import.meta.glob<Record<string, ComponentType<SectionProps>>>(
-  './sections/*Section.tsx',
-  {eager: true},
-);
-
-function getSectionRank(name: string) {
-  const index = LEADING_SECTION_NAMES.indexOf(name);
-  return index === -1 ? LEADING_SECTION_NAMES.length : index;
-}
-
-const sections = Object.values(sectionModules)
-  .flatMap(sectionModule => Object.entries(sectionModule))
-  .filter(([name]) => name.endsWith('Section'))
-  .sort(([first], [second]) => getSectionRank(first) - getSectionRank(second));
-
-/** Renders each exported `…Section` component of ./sections. */
 export function ControlPanel(props: SectionProps) {
   return (
     <div className="panel-sections">
-      {sections.map(([name, Section]) => (
-        <Section key={name} {...props} />
-      ))}
+      <RunnerSection {...props} />
+      <TimeSection {...props} />
+      <SampleDataSection {...props} />
+      <TraceSection {...props} />
+      <SimulatedPodsSection {...props} />
+      <PhoneSection {...props} />
+      <PermissionsSection {...props} />
+      <OutputSection {...props} />
+      <AccountSection {...props} />
+      <MediaSection {...props} />
+      <PushSection {...props} />
     </div>
   );
 }
