@@ -49,12 +49,16 @@ export function ExportAllSheet({runCount, isVisible, onClose}: ExportAllSheetPro
     onClose();
   }
 
+  async function discardIncompleteArchive() {
+    if (incomplete) {
+      setIncomplete(undefined);
+      await services.media.files.removeFile(incomplete.archive.uri);
+    }
+  }
+
   function startExport(format: ArchiveFormat) {
     void startTask(async control => {
-      if (incomplete) {
-        setIncomplete(undefined);
-        await services.media.files.removeFile(incomplete.archive.uri);
-      }
+      await discardIncompleteArchive();
       const archive = await dispatch(exportAllRuns(format, control));
       if (archive.missingRunCount > 0) {
         setIncomplete({archive, format});
@@ -66,7 +70,10 @@ export function ExportAllSheet({runCount, isVisible, onClose}: ExportAllSheetPro
 
   function closeSheet() {
     cancelTask();
-    setIncomplete(undefined);
+    // On failure the file expires like any other temporary file.
+    discardIncompleteArchive().catch(error =>
+      services.crashReporter.recordError(error, 'archive-cleanup'),
+    );
     onClose();
   }
 

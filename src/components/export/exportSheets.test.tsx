@@ -63,3 +63,12 @@ test('an archive with missing runs is shared only after the user agrees', async 
 
   expect(media.sentFiles).toMatchObject([{mimeType: 'application/zip'}]);
 });
+
+test('closing the sheet removes an archive with missing runs', async () => {
+  const {media} = await renderSheet(ExportAllSheet, {isDownloaded: false});
+  await pressControl(/^FIT/);
+
+  await pressControl('Close');
+
+  expect(media.files.listFileNames()).toEqual([]);
+});
