@@ -33,7 +33,6 @@ export const share = {
   image: {
     routeLabel: 'Outline of the route',
     averagePace: 'Average pace',
-    form: 'Running form',
     splitRange: '{{unit}} {{first}}–{{last}}',
     splitLegend: 'Pace in {{unit}}. Deeper blue is faster.',
     tagline: 'Measured at the foot, step by step',

@@ -1,4 +1,5 @@
 import type {ReactElement} from 'react';
+import {listFormTiles, RunningFormCard} from '../../../components/insights/RunningFormCard';
 import {BalanceCard} from '../../../components/run/BalanceCard';
 import {ChartCard, listChartMetrics} from '../../../components/run/ChartCard';
 import {LapsCard} from '../../../components/run/LapsCard';
@@ -6,7 +7,6 @@ import type {RowRange, RunCardProps} from '../../../components/run/runCard';
 import {SplitsCard} from '../../../components/run/SplitsCard';
 import type {Units} from '../../../domain/units';
 import {Cover} from './Cover';
-import {FormCard, listFormMetrics} from './FormCard';
 import {Signature} from './Signature';
 import {SPLIT_GRID_COLUMN_COUNT, SplitGridCard} from './SplitGridCard';
 
@@ -69,7 +69,7 @@ function listSplitSegments({run, summary, units}: ImageOptions): ImageSegment[] 
 /** The parts of the share image from top to bottom, each of which is captured on its own. */
 export function listImageSegments(options: ImageOptions): ImageSegment[] {
   const {run, summary, showsRoute} = options;
-  const hasForm = listFormMetrics(summary.averages).length > 0;
+  const hasForm = listFormTiles(summary).length > 0;
   const hasBalance = Object.values(summary.balance ?? {}).some(Boolean);
   return [
     {
@@ -83,7 +83,7 @@ export function listImageSegments(options: ImageOptions): ImageSegment[] {
     })),
     ...listLapSegments(options),
     ...listSplitSegments(options),
-    ...(hasForm ? [{key: 'form', content: <FormCard averages={summary.averages} />}] : []),
+    ...(hasForm ? [{key: 'form', content: <RunningFormCard summary={summary} />}] : []),
     ...(hasBalance ? [{key: 'balance', content: <BalanceCard summary={summary} />}] : []),
     {key: 'signature', content: <Signature />},
   ];
