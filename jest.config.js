@@ -2,6 +2,8 @@ const FIREBASE_TEST_PATTERN = '\\.firebase\\.test\\.ts$';
 
 const nodeProject = {
   testEnvironment: 'node',
+  // A lookup of a global is slow inside Jest's sandbox, and the numeric code makes millions.
+  sandboxInjectedGlobals: ['Math', 'Number', 'Object', 'Array'],
   roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/functions'],
   transform: {'\\.(ts|js)$': '<rootDir>/dev/jest/transformTypeScript.js'},
   // Garmin's FIT decoder is published as ES modules only.
