@@ -32,6 +32,7 @@ test('Workouts and the editor', async ({app, page, capture}) => {
   await pressButton(/^Tuesday track/);
   await capture('workouts-own');
   await pressButton('Delete');
+  await page.getByRole('button', {name: 'Delete workout'}).waitFor();
   await capture('workouts-delete', KM_ONLY);
 });
 

@@ -34,7 +34,7 @@ export function EndingFailure({stopFlow}: {stopFlow: StopFlow}) {
         icon="content-save-alert-outline"
         tone="error"
         title={t(`liveRun.endingFailure.${ending}.title`)}
-        message={t(`liveRun.endingFailure.${ending}.message`, {...totals})}
+        message={totals && t(`liveRun.endingFailure.${ending}.message`, totals)}
         action={{label: t('common.tryAgain'), onPress: stopFlow.retryEnding}}
         secondaryAction={ending === 'finishRun' ? discardAction : undefined}
       />
@@ -43,7 +43,7 @@ export function EndingFailure({stopFlow}: {stopFlow: StopFlow}) {
         icon="trash-can-outline"
         tone="error"
         title={t('liveRun.discardTitle')}
-        message={t('liveRun.endingFailure.discardMessage', {...totals})}
+        message={totals && t('liveRun.endingFailure.discardMessage', totals)}
         actions={[
           {label: t('liveRun.endingFailure.keep'), onPress: closeDialog},
           {
