@@ -52,7 +52,7 @@ export function createPhoneServices({
     createUuid,
     storage: createAsyncStorage(storageName),
     bluetooth: createPhoneBluetooth(blePlx),
-    location: createPhoneLocation(Geolocation, baseServices),
+    location: createPhoneLocation(Geolocation, permissionsLibrary.check, baseServices),
     network: createPhoneNetwork(NetInfo),
     notifications: createPhoneNotifications(notifee, baseServices),
     haptics: phoneHaptics,

@@ -22,6 +22,7 @@ function createFakeGeolocation(clock) {
     },
     clearWatch: watchId => watches.delete(watchId),
     sendError: () => watches.forEach(watch => watch.onError()),
+    pauseUpdates: () => watches.forEach(watch => (watch.isAlive = false)),
     sendPosition(ageMs = 0) {
       const coords = {latitude: FIX.lat, longitude: FIX.lon, accuracy: FIX.accuracyM};
       const timestamp = clock.getWallTimeMs() - ageMs;
@@ -31,11 +32,15 @@ function createFakeGeolocation(clock) {
   return geolocation;
 }
 
-function startWatch(platform, {isSettingOn = true} = {}) {
+function startWatch(platform, {isSettingOn = true, checkAlways = async () => 'denied'} = {}) {
   const clock = createSimulatedClock();
   const {appState} = createDeviceStandIns();
   const geolocation = Object.assign(createFakeGeolocation(clock), {isSettingOn});
-  const location = createPhoneLocation(geolocation, {appState, clock, device: {platform}});
+  const location = createPhoneLocation(geolocation, checkAlways, {
+    appState,
+    clock,
+    device: {platform},
+  });
   const fixes = [];
   const stopWatch = location.watchPosition(fix => fixes.push(fix));
   return {clock, appState, geolocation, fixes, stopWatch};
@@ -106,6 +111,52 @@ test('a locked iPhone keeps its watch after an error', async () => {
   await clock.advanceTime(10_000);
 
   expect([...geolocation.watches.keys()]).toEqual([1]);
+});
+
+test('a locked iPhone with "Always" resumes after iOS pauses its updates', async () => {
+  const {geolocation, clock, appState, fixes} = startWatch('ios', {
+    checkAlways: async () => 'granted',
+  });
+  appState.setForeground(false);
+
+  geolocation.pauseUpdates();
+  await clock.advanceTime(20_000);
+  geolocation.sendPosition();
+
+  expect(fixes).toEqual([FIX]);
+});
+
+test('a locked iPhone with "While Using" keeps its watch through a tunnel', async () => {
+  const {geolocation, clock, appState} = startWatch('ios');
+  appState.setForeground(false);
+
+  await clock.advanceTime(120_000);
+
+  expect([...geolocation.watches.keys()]).toEqual([1]);
+});
+
+test('each position on an iPhone postpones the restart', async () => {
+  const {geolocation, clock} = startWatch('ios');
+
+  await clock.advanceTime(15_000);
+  geolocation.sendPosition();
+  await clock.advanceTime(15_000);
+
+  expect(geolocation.startCount).toBe(1);
+});
+
+test('a watch that is stopped during the permission check is not restarted', async () => {
+  const {geolocation, clock, appState, stopWatch} = startWatch('ios', {
+    async checkAlways() {
+      stopWatch();
+      return 'granted';
+    },
+  });
+  appState.setForeground(false);
+
+  await clock.advanceTime(20_000);
+
+  expect(geolocation.watches.size).toBe(0);
 });
 
 test('a stopped watch is not restarted', async () => {
