@@ -1,21 +1,27 @@
-import {useEffect, useState} from 'react';
+import {useEffect, useEffectEvent, useState} from 'react';
 import type {RunFigures} from '../domain/analysis/runFigures';
 import type {Run} from '../domain/runs/run';
 import {useCore} from './useCore';
 
-/** Reads the figures of `runs`, which must be memoized. */
 export function useRunFigures(runs: Run[]) {
   const {summaryStore, services} = useCore();
   const [figuresById, setFiguresById] = useState(new Map<string, RunFigures | null>());
   const [hasFailed, setHasFailed] = useState(false);
   const [retryCount, setRetryCount] = useState(0);
 
+  const readFigures = useEffectEvent(async () => {
+    const figuresList = await summaryStore.readFigures(runs);
+    return new Map(runs.map(({id}, index) => [id, figuresList[index] ?? null]));
+  });
+  // A sync or an edit replaces `runs` many times without changing any figures.
+  const cacheKey = runs.map(run => `${run.id}:${run.distanceScale}:${run.isDownloaded}`).join();
+
   useEffect(() => {
     let isCurrent = true;
-    summaryStore.readFigures(runs).then(
-      figuresList => {
+    readFigures().then(
+      figures => {
         if (isCurrent) {
-          setFiguresById(new Map(runs.map(({id}, index) => [id, figuresList[index] ?? null])));
+          setFiguresById(figures);
           setHasFailed(false);
         }
       },
@@ -29,9 +35,9 @@ export function useRunFigures(runs: Run[]) {
     return () => {
       isCurrent = false;
     };
-  }, [summaryStore, services, runs, retryCount]);
+  }, [services, cacheKey, retryCount]);
 
-  // A row that only changes its sync state keeps its figures on screen while they are read again.
+  // A run that finishes its download keeps the others' figures on screen while they are read again.
   const isLoaded = runs.every(({id}) => figuresById.has(id));
   return {
     status: hasFailed ? 'error' : isLoaded ? 'ready' : 'loading',

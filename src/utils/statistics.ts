@@ -4,6 +4,12 @@ export function getMean(values: number[]) {
 }
 
 /** NaN for an empty list. */
+export function getWeightedMean(entries: {value: number; weight: number}[]) {
+  const totalWeight = entries.reduce((sum, {weight}) => sum + weight, 0);
+  return entries.reduce((sum, {value, weight}) => sum + value * weight, 0) / totalWeight;
+}
+
+/** NaN for an empty list. */
 export function getMedian(values: number[]) {
   const sortedValues = [...values].sort((first, second) => first - second);
   const middleIndex = (values.length - 1) / 2;

@@ -11,6 +11,8 @@ import {ChartReadout} from './ChartReadout';
 const PLOT_HEIGHT = scaleSize(124);
 const VALUE_AXIS_WIDTH = 40;
 const TIME_LABEL_WIDTH = 56;
+/** Keeps the last label, which has the unit, clear of the card's edge. */
+const LAST_LABEL_INSET = 12;
 const LABEL_HEIGHT = typography.caption.lineHeight;
 
 export interface TimeChartProps extends ValueAxisOptions {
@@ -36,11 +38,13 @@ export function AxisLabel(props: TextProps) {
 function TimeLabels({durationS, width}: {durationS: number; width: number}) {
   const {t} = useTranslation();
   const {ticks, unit} = createTimeAxis(durationS);
+  const getCenterX = (timeS: number) =>
+    Math.min((timeS / durationS) * width, width - LAST_LABEL_INSET);
   return ticks.map(({timeS, value}, index) => (
     <AxisLabel
       key={timeS}
       align="center"
-      style={[styles.timeLabel, {left: (timeS / durationS) * width - TIME_LABEL_WIDTH / 2}]}>
+      style={[styles.timeLabel, {left: getCenterX(timeS) - TIME_LABEL_WIDTH / 2}]}>
       {index === ticks.length - 1 ? `${value} ${t(`runDetail.chart.timeUnits.${unit}`)}` : value}
     </AxisLabel>
   ));

@@ -1,6 +1,7 @@
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {REFERENCES} from '../../domain/analysis/references';
 import type {Metric} from '../../domain/summary/summary';
 import {useUnits} from '../../hooks/useUnits';
 import {colors, spacing} from '../../theme';
@@ -59,7 +60,7 @@ function MetricDetails({run, summary, metric}: MetricProps) {
   const {t} = useTranslation();
   const units = useUnits();
   const average = summary.averages[metric];
-  const zone = average === null ? null : findReferenceZone(metric, average);
+  const zone = findReferenceZone(summary, metric);
   return (
     <>
       <View style={styles.average}>
@@ -82,6 +83,11 @@ function MetricDetails({run, summary, metric}: MetricProps) {
       <RunChartSection run={run} summary={summary} metric={metric} />
       {metric !== 'speedMps' && average !== null && (
         <UsualComparison run={run} paceBands={summary.paceBands} metric={metric} />
+      )}
+      {!zone && average !== null && metric in REFERENCES && (
+        <SheetSection title={t('metrics.reference.garmin.title')}>
+          <Text color="textSecondary">{t('metrics.reference.garmin.notRunning')}</Text>
+        </SheetSection>
       )}
       {zone && (
         <SheetSection

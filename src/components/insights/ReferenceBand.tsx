@@ -1,6 +1,11 @@
 import {StyleSheet, View} from 'react-native';
-import {getZoneIndex, REFERENCES, type Reference} from '../../domain/analysis/references';
-import type {Metric} from '../../domain/summary/summary';
+import {
+  getZoneIndex,
+  isRunningAverage,
+  REFERENCES,
+  type Reference,
+} from '../../domain/analysis/references';
+import type {Metric, RunSummary} from '../../domain/summary/summary';
 import {i18n} from '../../i18n';
 import {colors, MAX_FONT_SCALE, radii, spacing} from '../../theme';
 import {formatDisplayValue} from '../../utils/formatMetric';
@@ -12,10 +17,14 @@ export interface ReferenceZone {
   label: string;
 }
 
-/** Null for a metric without a published reference. */
-export function findReferenceZone(metric: Metric, value: number): ReferenceZone | null {
+/** Null for a metric without a published reference, or whose average is not one of running. */
+export function findReferenceZone(summary: RunSummary, metric: Metric): ReferenceZone | null {
   const reference = REFERENCES[metric];
-  if (!reference) {
+  const value = summary.averages[metric];
+  if (!reference || value === null) {
+    return null;
+  }
+  if (reference.source === 'garmin' && !isRunningAverage(summary, metric)) {
     return null;
   }
   // The displayed figure decides, so that it never seems to lie outside its zone.

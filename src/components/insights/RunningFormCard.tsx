@@ -14,7 +14,7 @@ import {Icon} from '../Icon';
 import {MetricText} from '../MetricText';
 import {Text} from '../Text';
 import {Touchable} from '../Touchable';
-import {findReferenceZone, ReferenceBand} from './ReferenceBand';
+import {findReferenceZone, ReferenceBand, type ReferenceZone} from './ReferenceBand';
 
 /** Those with a reference band come first, so that the two tiles of a row are alike in height. */
 const FORM_METRICS: Metric[] = [
@@ -33,20 +33,20 @@ const FORM_METRICS: Metric[] = [
 interface MetricTileProps {
   metric: Metric;
   value: number;
+  zone: ReferenceZone | null;
   onSelectMetric?(metric: Metric): void;
 }
 
-function MetricTile({metric, value, onSelectMetric}: MetricTileProps) {
+function MetricTile({metric, value, zone, onSelectMetric}: MetricTileProps) {
   const {t} = useTranslation();
   const units = useUnits();
   const label = getMetricLabel(metric);
-  const zone = findReferenceZone(metric, value);
   const spokenLabel = [label, formatMetric(metric, value, units), zone?.label]
     .filter(Boolean)
     .join(', ');
   const content = (
     <>
-      <Text variant="caption" color="textSecondary" style={styles.label}>
+      <Text variant="caption" color="textSecondary" style={zone && styles.label}>
         {label}
       </Text>
       <View style={styles.valueRow}>
@@ -90,10 +90,10 @@ interface RunningFormCardProps {
 }
 
 /** The metrics that this run has a value for, in display order. */
-export function listFormTiles({averages}: RunSummary) {
+export function listFormTiles(summary: RunSummary) {
   return FORM_METRICS.flatMap(metric => {
-    const value = averages[metric];
-    return value === null ? [] : {metric, value};
+    const value = summary.averages[metric];
+    return value === null ? [] : {metric, value, zone: findReferenceZone(summary, metric)};
   });
 }
 

@@ -38,6 +38,16 @@ describe('RunningFormCard', () => {
     expect(onSelectMetric).toHaveBeenCalledWith('contactMs');
   });
 
+  it('does not rate an average that walking raised', async () => {
+    const summary = summarizeRun({durationS: 600}, timeS =>
+      timeS >= 300 ? {speedMps: 1.4, cadenceSpm: 110, contactMs: 700} : {},
+    );
+
+    await renderComponent(await createTestCore(), <RunningFormCard summary={summary} />);
+
+    expect(screen.getByLabelText('Contact time, 470 ms')).toBeOnTheScreen();
+  });
+
   it('renders nothing without advanced metrics', async () => {
     const summary = summarizeRun({}, () => ({speedMps: 0}));
 

@@ -1,7 +1,7 @@
 import type {PaceBandFigures} from '../../domain/analysis/paceBands';
 import type {RunFigures} from '../../domain/analysis/runFigures';
 import {METRICS, type Metric, type Series} from '../../domain/summary/summary';
-import {getMedian} from '../../utils/statistics';
+import {getMedian, getWeightedMean} from '../../utils/statistics';
 
 /** The figures of each bucket's runs: buckets oldest first, runs newest first. */
 export type BucketFigures = RunFigures[][];
@@ -14,7 +14,7 @@ function listBandValues(figuresList: RunFigures[], fastestSPerKm: number, metric
   return figuresList.flatMap(({paceBands}) => {
     const band = paceBands.find(candidate => candidate.fastestSPerKm === fastestSPerKm);
     const value = band?.averages[metric];
-    return band && value !== undefined ? {value, durationS: band.durationS} : [];
+    return band && value !== undefined ? {value, weight: band.durationS} : [];
   });
 }
 
@@ -47,9 +47,7 @@ export function buildGaitTrend(
 ): Series {
   return bucketFigures.map(figuresList => {
     const entries = listBandValues(figuresList, fastestSPerKm, metric);
-    const totalDurationS = entries.reduce((sum, {durationS}) => sum + durationS, 0);
-    const weightedSum = entries.reduce((sum, {value, durationS}) => sum + value * durationS, 0);
-    return totalDurationS > 0 ? weightedSum / totalDurationS : null;
+    return entries.length > 0 ? getWeightedMean(entries) : null;
   });
 }
 

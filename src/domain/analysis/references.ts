@@ -1,4 +1,8 @@
-import type {Metric} from '../summary/summary';
+import {getWeightedMean} from '../../utils/statistics';
+import type {Metric, RunSummary} from '../summary/summary';
+
+/** As a fraction of the average. */
+const MAX_WALKING_SHIFT = 0.05;
 
 export type PercentileZone = 'lowest' | 'low' | 'typical' | 'high' | 'highest';
 export type FootStrike = 'forefoot' | 'midfoot' | 'rearfoot';
@@ -23,6 +27,23 @@ export const REFERENCES: Partial<Record<Metric, Reference>> = {
   verticalRatioPct: createGarminReference([6.1, 7.4, 8.6, 10.1]),
   pitchDeg: {source: 'footStrike', boundaries: [-1, 8], zones: ['forefoot', 'midfoot', 'rearfoot']},
 };
+
+/**
+ * False if walking moved the run's average away from that of its steady running. Percentiles among
+ * runners would then rate the walking.
+ */
+export function isRunningAverage(
+  {averages, paceBands}: Pick<RunSummary, 'averages' | 'paceBands'>,
+  metric: Metric,
+) {
+  const runningAverage = getWeightedMean(
+    paceBands.flatMap(band => {
+      const value = band.averages[metric];
+      return value === undefined ? [] : {value, weight: band.durationS};
+    }),
+  );
+  return Math.abs((averages[metric] ?? NaN) / runningAverage - 1) <= MAX_WALKING_SHIFT;
+}
 
 /** A value on a boundary belongs to the zone nearer the middle. */
 export function getZoneIndex({boundaries}: Reference, value: number) {

@@ -100,6 +100,8 @@ export const metrics = {
   reference: {
     garmin: {
       title: 'Among runners',
+      notRunning:
+        'This run’s average includes walking or uneven running, so it isn’t compared with other runners.',
       source:
         'Source: Garmin running dynamics, 5th, 30th, 70th and 95th percentiles. Measured at the chest, so approximate for a shoe pod.',
     },
@@ -159,7 +161,7 @@ export const metrics = {
     early: 'Early',
     late: 'Late',
     row: '{{label}}, early {{early}}, late {{late}}',
-    basis: '{{minutes}} min of each, at about {{pace}}.',
+    basis: '{{minutes}} min of each, at about {{pace}}. Walking isn’t counted.',
   },
   efforts: {
     title: 'Best efforts',

@@ -44,10 +44,6 @@ export const runDetail = {
     notes: 'Notes',
     notesPlaceholder: 'How did it feel? Shoes, weather, aches…',
     titleRequired: 'Give this run a title.',
-    discardTitle: 'Discard your changes?',
-    discardMessage: 'What you typed hasn’t been saved.',
-    keepEditing: 'Keep editing',
-    discard: 'Discard',
     saved: 'Run saved',
   },
   delete: {

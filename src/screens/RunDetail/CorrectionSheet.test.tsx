@@ -49,6 +49,14 @@ it('keeps the exact scale when only the remember switch changes', async () => {
   expect(core.getState().settings.treadmillScale).toBeCloseTo(1.0185, 6);
 });
 
+it('asks before discarding a typed distance', async () => {
+  await typeDistance('2.5');
+
+  await pressControl('Close');
+
+  expect(await screen.findByRole('button', {name: 'Discard'})).toBeOnTheScreen();
+});
+
 it('shows a failed save', async () => {
   const {core} = await typeDistance('2.5');
   core.services.storage.faults.areWritesFailing = true;

@@ -54,6 +54,13 @@ export function CorrectionSheet({run, onClose}: {run: Run; onClose(): void}) {
     }
   }
 
+  /** A very long run takes seconds to save, and a failure is shown in the sheet. */
+  function closeUnlessSaving() {
+    if (status !== 'saving') {
+      onClose();
+    }
+  }
+
   /** The prefilled distance is rounded, so leaving it as it is keeps the exact scale. */
   function readCorrection(distance: string, treadmillUnits: Units): ParsedCorrection {
     return isCorrected && distance === initialDistance && treadmillUnits === units
@@ -93,7 +100,11 @@ export function CorrectionSheet({run, onClose}: {run: Run; onClose(): void}) {
         });
 
   return (
-    <Sheet isVisible title={t('runDetail.actions.correct')} onClose={onClose}>
+    <Sheet
+      isVisible
+      title={t('runDetail.actions.correct')}
+      hasDraft={form.dirty && status !== 'saving'}
+      onClose={closeUnlessSaving}>
       <TextField
         label={t('runDetail.correction.field')}
         unit={getDistanceUnit(treadmillUnits)}

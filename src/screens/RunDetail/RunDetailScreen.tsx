@@ -93,7 +93,7 @@ export function RunDetailScreen({navigation, route}: RootScreenProps<'RunDetail'
         onConfirm={confirmDelete}
         onClose={closeModal}
       />
-      {modal === 'edit' && <EditRunSheet run={run} onClose={closeModal} />}
+      <EditRunSheet run={run} isVisible={modal === 'edit'} onClose={closeModal} />
       {modal === 'correct' && <CorrectionSheet run={run} onClose={closeModal} />}
     </Screen>
   );

@@ -5,6 +5,7 @@ import {actAndFlush, pressControl, renderComponent} from '../../../../dev/testin
 import {storeTestRun} from '../../../../dev/testing/storeTestRun';
 import {editProfile} from '../../../core/profile/profile.thunks';
 import {runsAdded} from '../../../core/runs/runs.slice';
+import {editRun} from '../../../core/runs/runs.thunks';
 import {TrendsView} from './TrendsView';
 
 /** A 2.4 km run in this week and each of the two before, with cadence rising by 2 spm a week. */
@@ -51,6 +52,16 @@ it('totals distance by month', async () => {
   await pressControl('Monthly', 'radio');
 
   expectReadout('Distance', 'January 2027, 4.8 km, 2 runs · 20:00');
+});
+
+it('does not read the figures again after a title changes', async () => {
+  const core = await createCoreWithRuns();
+  await renderComponent(core, <TrendsView />);
+  const readFigures = jest.spyOn(core.summaryStore, 'readFigures');
+
+  await actAndFlush(() => core.dispatch(editRun(core.getState().runs.ids[0], {title: 'Edited'})));
+
+  expect(readFigures).not.toHaveBeenCalled();
 });
 
 it('shows how a metric changed at the main pace', async () => {
