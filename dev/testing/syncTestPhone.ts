@@ -5,7 +5,7 @@ import {runsAdded} from '../../src/core/runs/runs.slice';
 import type {Run} from '../../src/domain/runs/run';
 import type {Workout} from '../../src/domain/workouts/workout';
 import {ServerUnavailableError, type SyncApi} from '../../src/services/firebase/sync';
-import {createFakeSyncApi} from '../standIns/fakeSyncApi';
+import {createFakeCloud, createFakeSyncApi} from '../standIns/fakeSyncApi';
 import {flushPromises} from '../standIns/simulatedClock';
 import {buildRun, buildSamples} from './builders';
 import {createTestCore, killTestCore, type TestServices} from './createTestCore';
@@ -139,6 +139,14 @@ export async function createSyncTestPhone(options: PhoneOptions = {}) {
 }
 
 export type SyncTestPhone = Awaited<ReturnType<typeof createSyncTestPhone>>;
+
+/** `account` is the fake cloud's data for `TEST_USER_ID`. The request log starts empty. */
+export async function createPhoneWithCloud(userId: string | null = TEST_USER_ID) {
+  const cloud = createFakeCloud();
+  const phone = await createSyncTestPhone({syncApi: createFakeSyncApi(cloud), userId});
+  phone.requests.log.length = 0;
+  return {phone, cloud, account: cloud.getAccount(TEST_USER_ID), clock: phone.services.clock};
+}
 
 /** Kills the process and launches another on the same storage and server. */
 export function restartSyncTestPhone(phone: SyncTestPhone, options: PhoneOptions = {}) {

@@ -1,5 +1,6 @@
 import {createUniqueEmail, getAdminAuth} from '../../dev/emulators/testClients';
 import {
+  COLD_START_TIMEOUT_MS,
   enterDeliveredCode,
   openFeedback,
   openSignedIn,
@@ -87,6 +88,10 @@ test.describe('with the emulators', {tag: '@firebase'}, () => {
     await capture('account-name', NO_UNITS);
     await pressButton(app, 'Save');
     await capture('account-signedIn', NO_UNITS);
+    await pressButton(app, 'Edit name');
+    await page.getByRole('textbox', {name: 'Display name'}).fill('Ultramarathoner '.repeat(5));
+    await pressButton(app, 'Save');
+    await capture('account-longName', TOP_ONLY);
 
     await app.setOnline(false);
     await app.addRun({durationS: 600});
@@ -106,6 +111,14 @@ test.describe('with the emulators', {tag: '@firebase'}, () => {
     await capture('account-deleteFailed', NO_UNITS);
     await pressButton(app, 'Close');
     await capture('account-deleting', NO_UNITS);
+
+    await page.evaluate(() => window.instep.services.accountApi.signOut());
+    await app.relaunch();
+    await app.openTab('Profile');
+    await expect(page.getByText('Your account isn’t deleted yet')).toBeVisible({
+      timeout: COLD_START_TIMEOUT_MS,
+    });
+    await capture('account-deletionAborted', TOP_ONLY);
   });
 
   test('revoked sign-in', async ({app, page, capture}) => {

@@ -20,7 +20,7 @@ import {selectSyncStatus} from './sync.selectors';
 
 const DAY_MS = 86_400_000;
 /** Two chunk requests and then the run document. */
-const TWO_HOUR_RUN = {durationS: 7200};
+const TWO_REQUEST_RUN = {durationS: 3660};
 
 let firstPhone;
 let secondPhone;
@@ -271,7 +271,7 @@ describe.each([
     ['a lost reply', dropReply],
   ])('%s', async (_, handler) => {
     firstPhone.requests.setHandler(handler, isStep);
-    await firstPhone.addRun(TWO_HOUR_RUN);
+    await firstPhone.addRun(TWO_REQUEST_RUN);
     await firstPhone.waitUntilIdle();
     await secondPhone.syncAll();
 
@@ -288,7 +288,7 @@ describe.each([
       const hangAfterSending = request => request.send().then(resolve).then(hangRequest);
       firstPhone.requests.setHandler(hangAfterSending, isStep);
     });
-    await firstPhone.addRun(TWO_HOUR_RUN);
+    await firstPhone.addRun(TWO_REQUEST_RUN);
     await stepCompleted;
     await secondPhone.syncAll();
 

@@ -1,7 +1,7 @@
 import type {Clock} from '../../services/clock/clock';
 import type {Unsubscribe} from '../../utils/emitter';
 
-export const RETRY_DELAYS_MS = [5_000, 30_000, 300_000];
+const RETRY_DELAYS_MS = [5_000, 30_000, 300_000];
 
 interface Retry {
   failureCount: number;

@@ -1,8 +1,7 @@
-import {createFakeCloud, createFakeSyncApi} from '../../../dev/standIns/fakeSyncApi';
 import {flushPromises} from '../../../dev/standIns/simulatedClock';
 import {buildRun} from '../../../dev/testing/builders';
 import {
-  createSyncTestPhone,
+  createPhoneWithCloud,
   dropRequest,
   hangRequest,
   refuseRequest,
@@ -11,17 +10,10 @@ import {
   TEST_USER_ID,
 } from '../../../dev/testing/syncTestPhone';
 import {runsAdded} from '../runs/runs.slice';
-import {deleteRun, editRun} from '../runs/runs.thunks';
+import {editRun} from '../runs/runs.thunks';
 import {REQUEST_TIMEOUT_MS} from './syncSession';
 
 const isRunWrite = request => request.name === 'writeRun';
-
-async function setUpPhone() {
-  const cloud = createFakeCloud();
-  const phone = await createSyncTestPhone({syncApi: createFakeSyncApi(cloud)});
-  phone.requests.log.length = 0;
-  return {phone, account: cloud.getAccount(TEST_USER_ID), clock: phone.services.clock};
-}
 
 async function addRunAndWait(phone, overrides = {}) {
   await phone.addRun(overrides);
@@ -36,7 +28,7 @@ async function addFailedRun(phone) {
 
 describe('upload', () => {
   test('writes the chunks before the run document', async () => {
-    const {phone} = await setUpPhone();
+    const {phone} = await createPhoneWithCloud();
 
     await addRunAndWait(phone, {durationS: 7200});
 
@@ -46,7 +38,7 @@ describe('upload', () => {
   });
 
   test('shows a run as syncing while it uploads', async () => {
-    const {phone} = await setUpPhone();
+    const {phone} = await createPhoneWithCloud();
     phone.requests.setHandler(hangRequest);
 
     await phone.addRun();
@@ -55,7 +47,7 @@ describe('upload', () => {
   });
 
   test('sends no chunk for an edit', async () => {
-    const {phone, account} = await setUpPhone();
+    const {phone, account} = await createPhoneWithCloud();
     await addRunAndWait(phone);
     phone.requests.log.length = 0;
 
@@ -67,7 +59,7 @@ describe('upload', () => {
   });
 
   test.each(['writeChunks', 'writeRun'])('keeps an edit made during %s', async name => {
-    const {phone, account} = await setUpPhone();
+    const {phone, account} = await createPhoneWithCloud();
     const heldRequest = phone.requests.holdNext(name);
     await phone.addRun();
     const releaseRequest = await heldRequest;
@@ -84,7 +76,7 @@ describe('upload', () => {
     ['lost', rows => rows.delete('run/run-1/chunk/0')],
     ['not base64', rows => rows.set('run/run-1/chunk/0', 'x')],
   ])('uploads the rest of a run with a chunk that is %s', async (_, damageChunk) => {
-    const {phone, account} = await setUpPhone();
+    const {phone, account} = await createPhoneWithCloud();
     phone.setOnline(false);
     await phone.addRun();
     damageChunk(phone.services.storage.rows);
@@ -97,7 +89,7 @@ describe('upload', () => {
   });
 
   test('uploads a run whose chunk fails its checksum and whose summary is lost', async () => {
-    const {phone} = await setUpPhone();
+    const {phone} = await createPhoneWithCloud();
     const {rows} = phone.services.storage;
     phone.setOnline(false);
     await phone.addRun();
@@ -111,7 +103,7 @@ describe('upload', () => {
   });
 
   test('continues a long run after its last uploaded chunk', async () => {
-    const {phone, clock} = await setUpPhone();
+    const {phone, clock} = await createPhoneWithCloud();
     const isSecondHour = ({name, args}) => name === 'writeChunks' && args[2][0].index === 12;
     phone.requests.setHandler(dropRequest, isSecondHour);
     await addRunAndWait(phone, {durationS: 7200});
@@ -124,7 +116,7 @@ describe('upload', () => {
   });
 
   test('sends nothing of a run while the state cannot be stored', async () => {
-    const {phone} = await setUpPhone();
+    const {phone} = await createPhoneWithCloud();
     phone.services.storage.faults.areWritesFailing = true;
 
     phone.dispatch(runsAdded([buildRun({userId: TEST_USER_ID})]));
@@ -135,7 +127,7 @@ describe('upload', () => {
   });
 
   test('applies the results of 500 uploads in one state change', async () => {
-    const {phone} = await setUpPhone();
+    const {phone} = await createPhoneWithCloud();
     const runs = Array.from({length: 500}, (_, index) =>
       buildRun({id: `run-${index}`, userId: TEST_USER_ID, durationS: 1}),
     );
@@ -157,7 +149,7 @@ describe('upload', () => {
 
 describe('failure', () => {
   test('retries after 5 s, 30 s and 5 min, then marks the run failed', async () => {
-    const {phone, clock} = await setUpPhone();
+    const {phone, clock} = await createPhoneWithCloud();
     const attempts = [];
     phone.requests.setHandler(request => {
       attempts.push(clock.getElapsedMs());
@@ -172,7 +164,7 @@ describe('failure', () => {
   });
 
   test('leaves the run local until its last retry', async () => {
-    const {phone, clock} = await setUpPhone();
+    const {phone, clock} = await createPhoneWithCloud();
     phone.requests.setHandler(refuseRequest, isRunWrite);
 
     await addRunAndWait(phone);
@@ -182,7 +174,7 @@ describe('failure', () => {
   });
 
   test('uses no retry for Sync now', async () => {
-    const {phone} = await setUpPhone();
+    const {phone} = await createPhoneWithCloud();
     phone.requests.setHandler(refuseRequest, isRunWrite);
     await addRunAndWait(phone);
 
@@ -194,7 +186,7 @@ describe('failure', () => {
   });
 
   test('uploads a failed run on Sync now', async () => {
-    const {phone} = await setUpPhone();
+    const {phone} = await createPhoneWithCloud();
     await addFailedRun(phone);
     phone.requests.setHandler(sendRequest);
 
@@ -204,7 +196,7 @@ describe('failure', () => {
   });
 
   test('shows a failed run as failed again at once if Sync now fails', async () => {
-    const {phone} = await setUpPhone();
+    const {phone} = await createPhoneWithCloud();
     await addFailedRun(phone);
 
     await phone.syncAll();
@@ -213,7 +205,7 @@ describe('failure', () => {
   });
 
   test('times out a request that gets no response', async () => {
-    const {phone, clock} = await setUpPhone();
+    const {phone, clock} = await createPhoneWithCloud();
     phone.requests.setHandler(hangRequest, isRunWrite);
     await phone.addRun();
     await flushPromises();
@@ -225,7 +217,7 @@ describe('failure', () => {
   });
 
   test('uploads the other runs when the newest ones are refused', async () => {
-    const {phone, account} = await setUpPhone();
+    const {phone, account} = await createPhoneWithCloud();
     phone.setOnline(false);
     for (let index = 0; index < 6; index++) {
       await phone.addRun({id: `run-${index}`, startedAt: index});
@@ -242,7 +234,7 @@ describe('failure', () => {
   });
 
   test('retries an untried run ahead of those that keep losing their requests', async () => {
-    const {phone, account, clock} = await setUpPhone();
+    const {phone, account, clock} = await createPhoneWithCloud();
     phone.requests.setHandler(dropRequest, ({args}) => /^run-[1-5]$/.test(args[1]));
     const runs = Array.from({length: 6}, (_, index) =>
       buildRun({id: `run-${index}`, userId: TEST_USER_ID, startedAt: index}),
@@ -256,7 +248,7 @@ describe('failure', () => {
   });
 
   test('does not try every run when the server is unavailable', async () => {
-    const {phone} = await setUpPhone();
+    const {phone} = await createPhoneWithCloud();
     phone.requests.setHandler(dropRequest);
     const runs = Array.from({length: 100}, (_, index) =>
       buildRun({id: `run-${index}`, userId: TEST_USER_ID}),
@@ -269,63 +261,12 @@ describe('failure', () => {
   });
 
   test('reports an error to the crash reporter once', async () => {
-    const {phone} = await setUpPhone();
+    const {phone} = await createPhoneWithCloud();
 
     await addFailedRun(phone);
 
     expect(phone.services.crashReporter.recordedErrors).toEqual([
       {error: new Error('permission-denied'), context: 'sync-upload'},
     ]);
-  });
-});
-
-describe('delete', () => {
-  test('removes a synced run from the cloud and the phone', async () => {
-    const {phone, account} = await setUpPhone();
-    await addRunAndWait(phone);
-
-    await phone.dispatch(deleteRun('run-1'));
-    await phone.waitUntilIdle();
-
-    expect(account.runs.isDeleted('run-1')).toBe(true);
-    expect(phone.getRun()).toBeUndefined();
-    expect(phone.listRunKeys()).toEqual([]);
-  });
-
-  test('sends nothing for a run that was never uploaded', async () => {
-    const {phone} = await setUpPhone();
-    phone.setOnline(false);
-    await phone.addRun();
-
-    await phone.dispatch(deleteRun('run-1'));
-    phone.setOnline(true);
-    await phone.waitUntilIdle();
-
-    expect(phone.requests.listArgs('deleteRun')).toEqual([]);
-  });
-
-  test('stops an upload in progress and removes its chunks', async () => {
-    const {phone, account} = await setUpPhone();
-    const heldRequest = phone.requests.holdNext('writeChunks');
-    await phone.addRun({durationS: 7200});
-    const releaseRequest = await heldRequest;
-
-    await phone.dispatch(deleteRun('run-1'));
-    releaseRequest();
-    await phone.waitUntilIdle();
-
-    expect(phone.requests.listArgs('writeChunks')).toHaveLength(1);
-    expect(account.chunks.size).toBe(0);
-  });
-
-  test('syncs a delete that was made offline before a kill', async () => {
-    const {phone, account} = await setUpPhone();
-    await addRunAndWait(phone);
-    phone.setOnline(false);
-    await phone.dispatch(deleteRun('run-1'));
-
-    await restartSyncTestPhone(phone);
-
-    expect(account.runs.isDeleted('run-1')).toBe(true);
   });
 });

@@ -1,7 +1,6 @@
-import {createFakeCloud, createFakeSyncApi} from '../../../dev/standIns/fakeSyncApi';
 import {
   buildIntervalWorkout,
-  createSyncTestPhone,
+  createPhoneWithCloud,
   hangRequest,
   restartSyncTestPhone,
   sendRequest,
@@ -16,14 +15,8 @@ import {clearDeletedAccount, uploadGuestRuns} from './sync.thunks';
 
 const OTHER_USER_ID = 'user-2';
 
-async function setUpPhone(userId = TEST_USER_ID) {
-  const cloud = createFakeCloud();
-  const phone = await createSyncTestPhone({syncApi: createFakeSyncApi(cloud), userId});
-  return {phone, cloud, account: cloud.getAccount(TEST_USER_ID)};
-}
-
 async function setUpPhoneWithSyncedRun() {
-  const setup = await setUpPhone();
+  const setup = await createPhoneWithCloud();
   await setup.phone.addRun();
   await setup.phone.waitUntilIdle();
   return setup;
@@ -42,7 +35,7 @@ async function switchAccount(phone, userId) {
 
 describe('guest data', () => {
   test('stays local after a sign-in', async () => {
-    const {phone, account} = await setUpPhone(null);
+    const {phone, account} = await createPhoneWithCloud(null);
     await phone.addRun();
 
     await phone.signIn(TEST_USER_ID);
@@ -52,7 +45,7 @@ describe('guest data', () => {
   });
 
   test('is uploaded on request, workouts included', async () => {
-    const {phone, account} = await setUpPhone(null);
+    const {phone, account} = await createPhoneWithCloud(null);
     await phone.addRun();
     saveWorkout(phone, null);
     await phone.signIn(TEST_USER_ID);
@@ -65,7 +58,7 @@ describe('guest data', () => {
   });
 
   test('has its owner stored before its first request', async () => {
-    const {phone} = await setUpPhone(null);
+    const {phone} = await createPhoneWithCloud(null);
     await phone.addRun();
     await phone.signIn(TEST_USER_ID);
     const heldRequest = phone.requests.holdNext('writeChunks');
@@ -77,7 +70,7 @@ describe('guest data', () => {
   });
 
   test("does not replace the account's profile with defaults", async () => {
-    const {phone, account} = await setUpPhone(null);
+    const {phone, account} = await createPhoneWithCloud(null);
     account.profile = {displayName: 'Sam', units: 'km', weightKg: 61, updatedAt: 5};
     phone.dispatch(profileEdited({changes: {units: 'mi', weightKg: null}, wallTimeMs: 10}));
 
@@ -108,7 +101,7 @@ describe('sign-out', () => {
   });
 
   test('does not wait for a request that hangs', async () => {
-    const {phone} = await setUpPhone();
+    const {phone} = await createPhoneWithCloud();
     phone.requests.setHandler(hangRequest);
     await phone.addRun();
 
@@ -153,7 +146,7 @@ describe('sign-out', () => {
   });
 
   test('passes no unsynced data to the next account', async () => {
-    const {phone, cloud} = await setUpPhone();
+    const {phone, cloud} = await createPhoneWithCloud();
     const calibration = {
       serialNumber: 'A1',
       calibrationFactor: 1.02,
@@ -178,7 +171,7 @@ describe('sign-out', () => {
 });
 
 test("clearing a deleted account removes its unsynced runs and keeps the guest's", async () => {
-  const {phone} = await setUpPhone();
+  const {phone} = await createPhoneWithCloud();
   phone.setOnline(false);
   await phone.addRun();
   await phone.addRun({id: 'guest-run', userId: null});
