@@ -5,7 +5,6 @@ import {
   dropRequest,
   hangRequest,
   refuseRequest,
-  restartSyncTestPhone,
   sendRequest,
   TEST_USER_ID,
 } from '../../../dev/testing/syncTestPhone';

@@ -44,7 +44,7 @@ function AvatarCard({initials, title, subtitle, children}: AvatarCardProps) {
         </View>
       </View>
       <View>
-        <Text role="heading" variant="title" align="center">
+        <Text role="heading" variant="title" align="center" numberOfLines={2}>
           {title}
         </Text>
         <Text color="textSecondary" align="center">
