@@ -40,3 +40,12 @@ test('a gap keeps its distance and has no metrics', () => {
 
   expect([samples.distanceM[12], samples.pods[0].contactMs[12]]).toEqual([4, NaN]);
 });
+
+test('a long history has figures for every run', async () => {
+  const core = await createTestCore();
+
+  await createSampleData(core).addLongHistory(30);
+
+  const figuresList = await core.summaryStore.readFigures(selectVisibleRuns(core.getState()));
+  expect(figuresList.filter(figures => figures !== null)).toHaveLength(30);
+});

@@ -82,6 +82,18 @@ describe.each([
   });
 });
 
+test('a slice that is set aside after an earlier good read is stored whole again', async () => {
+  const firstCore = await createCoreWithRun();
+  firstCore.services.storage.rows.set('state/pods', 'corrupt');
+  const core = await restartTestCore(firstCore);
+  core.services.storage.rows.set('state/runs', 'corrupt');
+
+  await core.launch({archiveUnreadable: true});
+  await core.saveState();
+
+  expect((await restartTestCore(core)).getState().runs.ids).toEqual(['run-1']);
+});
+
 describe('with 1,000 runs', () => {
   const runs = Array.from({length: 1000}, (_, index) =>
     buildRun({id: `run-${index.toString(16).padStart(4, '0')}`, startedAt: 1000 - index}),

@@ -106,6 +106,8 @@ export function createPersistence(options: PersistenceOptions) {
   }
 
   function archiveSlice(key: string) {
+    // An earlier attempt may have read the slice; its values are about to leave storage.
+    slices.get(key)?.codec.resetStoredState();
     return archiveRows(storage, KEY_PREFIX + key, services.clock.getWallTimeMs());
   }
 

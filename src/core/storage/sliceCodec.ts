@@ -44,6 +44,12 @@ export function createSliceCodec(key: string, isSharded: boolean) {
     storedEntities = entities;
   }
 
+  /** Makes the next `encodeChanges` return every value. */
+  function resetStoredState() {
+    storedText = undefined;
+    storedEntities = undefined;
+  }
+
   function encodeShards(entities: Entities, previousEntities: Entities | undefined) {
     const indexes = previousEntities ? listChangedShards(entities, previousEntities) : shardIndexes;
     const shards = new Map(indexes.map(index => [index, {} as Entities]));
@@ -71,6 +77,7 @@ export function createSliceCodec(key: string, isSharded: boolean) {
     keys: [key, ...shardIndexes.map(getShardKey)],
     decodeState,
     setStoredState,
+    resetStoredState,
     encodeChanges,
   };
 }
