@@ -31,3 +31,13 @@ test('an archive over its size limit is refused', () => {
 
   expect(zip.encodeDirectory).toThrow(ArchiveTooLargeError);
 });
+
+test('the directory marks an entry as a readable Unix file', () => {
+  const zip = createZipEncoder();
+  zip.startEntry('走る.fit').encodeEnd();
+
+  const directory = Buffer.from(zip.encodeDirectory());
+
+  const [hostOffset, modeOffset] = [5, 40];
+  expect([directory[hostOffset], directory.readUInt16LE(modeOffset)]).toEqual([3, 0o100644]);
+});

@@ -2,6 +2,9 @@ import {Deflate, Zip, ZipPassThrough} from 'fflate';
 import {concatBytes} from '../../utils/concatBytes';
 
 const DEFLATE_METHOD = 8;
+/** With the default, MS-DOS, Info-ZIP's unzip garbles a name that is not ASCII. */
+const UNIX_HOST = 3;
+const REGULAR_FILE_MODE = 0o100644;
 /** fflate writes no ZIP64 records, so a larger offset would wrap around. */
 const MAX_ARCHIVE_BYTE_COUNT = 0xffffffff;
 
@@ -13,6 +16,8 @@ export class ArchiveTooLargeError extends Error {}
  */
 class DeflatedEntry extends ZipPassThrough {
   override compression = DEFLATE_METHOD;
+  override os = UNIX_HOST;
+  override attrs = REGULAR_FILE_MODE << 16;
   private compressor = new Deflate({level: 1}, (output, isFinal) =>
     this.ondata(null, output, isFinal),
   );
