@@ -16,6 +16,12 @@ test('a byte order mark, Windows line ends and empty lines are accepted', () => 
   expect(parseTrace(text)).toEqual([PAIR, STOP]);
 });
 
+test('a formatted JSON array is rejected with the expected layout', () => {
+  const text = JSON.stringify([PAIR, STOP], null, 2);
+
+  expect(() => parseTrace(text)).toThrow('Line 1: expected one JSON object per line');
+});
+
 test.each([
   [null, 'type undefined is unknown'],
   [{...STOP, atMs: 9}, 'atMs is 9, expected a number from 10 to 2592000000'],

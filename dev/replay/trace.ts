@@ -52,7 +52,7 @@ function expectPattern(expected: string, pattern: RegExp): FieldRule {
 }
 
 const NUMBER: FieldRule = {expected: 'a number', isValid: Number.isFinite};
-const POD_ID = expectPattern('a string', /./);
+const POD_ID = expectPattern('a non-empty string', /./);
 
 const FIELD_RULES: Record<TraceAction['type'], Record<string, FieldRule>> = {
   pair: {
@@ -78,8 +78,16 @@ const FIELD_RULES: Record<TraceAction['type'], Record<string, FieldRule>> = {
   probe: {},
 };
 
+function parseJsonLine(line: string) {
+  try {
+    return JSON.parse(line);
+  } catch (error) {
+    throw new Error(`expected one JSON object per line (${error})`, {cause: error});
+  }
+}
+
 function parseEvent(line: string, previousAtMs: number): TraceEvent {
-  const event = JSON.parse(line);
+  const event = parseJsonLine(line);
   if (!Object.hasOwn(FIELD_RULES, event?.type)) {
     throw new Error(`type ${JSON.stringify(event?.type)} is unknown`);
   }
