@@ -10,6 +10,8 @@ async function captureElement(element: HTMLElement) {
   const canvas = await html2canvas(element, {
     scale: CAPTURE_SCALE,
     logging: false,
+    // The canvas is rounded up to whole points, and its default white would show as a seam.
+    backgroundColor: getComputedStyle(element).backgroundColor,
     // html2canvas clones the whole document by default, once for each capture.
     ignoreElements: other =>
       document.body.contains(other) && !other.contains(element) && !element.contains(other),
