@@ -31,7 +31,7 @@ function createBleError(errorCode: number) {
  * attempt ends with a disconnection event, discovery and monitors last for one connection, and a
  * removed monitor gets a cancellation error.
  */
-export function createFakeBlePlx(deviceId: string, serviceUUIDs: string[]) {
+export function createFakeBlePlx(deviceId: string, serviceUuids: string[]) {
   const states = createEmitter<string>();
   const disconnections = createEmitter();
   const monitors = new Map<string, Listener<{value: string}>>();
@@ -115,7 +115,12 @@ export function createFakeBlePlx(deviceId: string, serviceUUIDs: string[]) {
     async discoverAllServicesAndCharacteristicsForDevice() {
       assertState(fake.isConnected);
       isDiscovered = true;
-      return {id: deviceId, mtu: DEFAULT_MTU, serviceUUIDs};
+      // As on iOS, where only a scan result has `serviceUUIDs`.
+      return {id: deviceId, mtu: DEFAULT_MTU, serviceUUIDs: null};
+    },
+    async servicesForDevice() {
+      assertState(fake.isConnected && isDiscovered);
+      return serviceUuids.map(uuid => ({uuid}));
     },
     async requestMTUForDevice(_id: string, mtu: number) {
       assertState(fake.isConnected && fake.maxMtu !== null);

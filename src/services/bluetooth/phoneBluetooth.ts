@@ -58,11 +58,14 @@ export function createPhoneBluetooth(library: BleLibrary): Bluetooth {
     link?.subscriptions.forEach(subscription => subscription.remove());
   }
 
-  function createConnection(device: BlePlx.Device, mtu: number, link: Link): BluetoothConnection {
-    const {id} = device;
+  function createConnection(
+    id: string,
+    link: Link,
+    {mtu, services}: {mtu: number; services: BlePlx.Service[]},
+  ): BluetoothConnection {
     return {
       mtu,
-      serviceUuids: (device.serviceUUIDs ?? []).map(uuid => uuid.toLowerCase()),
+      serviceUuids: services.map(({uuid}) => uuid.toLowerCase()),
       async readCharacteristic({serviceUuid, characteristicUuid}) {
         const {value} = await getManager().readCharacteristicForDevice(
           id,
@@ -128,12 +131,14 @@ export function createPhoneBluetooth(library: BleLibrary): Bluetooth {
       }),
     );
     const device = await getManager().discoverAllServicesAndCharacteristicsForDevice(deviceId);
+    // On iOS `device.serviceUUIDs` is null: only a scan result has it.
+    const services = await getManager().servicesForDevice(deviceId);
     // A device that refuses the request keeps its MTU, which may still do for the RSC profile.
     const {mtu} = await getManager()
       .requestMTUForDevice(deviceId, REQUESTED_MTU)
       .catch(() => device);
     assertLinkIsCurrent();
-    return createConnection(device, mtu, link);
+    return createConnection(deviceId, link, {mtu, services});
   }
 
   return {
