@@ -99,7 +99,7 @@ export function CodeForm({request, onResent, onChangeTarget, onSignedIn}: CodeFo
         icon={target.channel === 'email' ? 'email-fast-outline' : 'message-text-outline'}
         title={t(`account.code.headlines.${target.channel}`)}>
         <Text color="onDark">{t('account.code.sentTo')}</Text>
-        <Text variant="bodyStrong" color="onDark" numberOfLines={2}>
+        <Text variant="bodyStrong" color="onDark">
           {formatSignInTarget(target)}
         </Text>
       </SignInHeading>
