@@ -45,6 +45,7 @@ test('Run settings', async ({app, page, capture}) => {
   await capture('run-settings-cadence', KM_ONLY);
   await page.getByRole('button', {name: 'Save'}).click();
   await page.getByRole('button', {name: /^Pace range/}).click();
+  await page.getByRole('heading', {name: 'Pace range'}).waitFor();
   await capture('run-settings-pace', KM_ONLY);
   await page.getByRole('button', {name: 'Save'}).click();
   await page.getByRole('switch', {name: 'Voice'}).click();

@@ -113,7 +113,7 @@ export async function captureScreen(app: AppDriver, name: string, options: Captu
     const pathPrefix = path.join(PROJECT_DIRECTORY, 'screenshots', `${name}-${variant}-${units}`);
     await showUnits(units);
     await waitForLayout(page);
-    await page.screenshot({path: `${pathPrefix}.png`});
+    await page.screenshot({path: `${pathPrefix}.png`, animations: 'disabled'});
     if (options.isFullLength ?? true) {
       await saveFullLength(page, size, `${pathPrefix}-full.png`);
     }

@@ -1,6 +1,6 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {colors, MAX_FONT_SCALE, radii, scaleSize, spacing} from '../theme';
+import {colors, radii, scaleSize, spacing} from '../theme';
 import {Card} from './Card';
 import {MetricText} from './MetricText';
 import {ProgressRing} from './ProgressRing';
@@ -11,6 +11,8 @@ const RING_MARGIN = scaleSize(6);
 const RING_STROKE_WIDTH = scaleSize(12);
 const CENTER_SIZE = RING_SIZE - 2 * (2 * RING_MARGIN + RING_STROKE_WIDTH);
 const CARD_OVERLAP = scaleSize(42);
+/** A one-word caption must fit beside the ring on the narrowest phone. */
+const MAX_SIDE_FONT_SCALE = 1.1;
 
 export interface HeroFigure {
   value: string;
@@ -43,7 +45,7 @@ function Figure({figure, isCenter = false}: {figure: HeroFigure; isCenter?: bool
         variant="caption"
         color={isCenter ? 'onDarkSecondary' : 'onDark'}
         align="center"
-        maxFontSizeMultiplier={isCenter ? 1 : MAX_FONT_SCALE}
+        maxFontSizeMultiplier={isCenter ? 1 : MAX_SIDE_FONT_SCALE}
         style={isCenter && styles.centerCaption}>
         {caption}
       </Text>
