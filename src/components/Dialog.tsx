@@ -1,11 +1,14 @@
 import type {ReactNode} from 'react';
-import {KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View} from 'react-native';
+import {Animated, KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useModalEntrance} from '../hooks/useModalEntrance';
 import {useModalPresence} from '../hooks/useModalPresence';
 import {colors, radii, scaleSize, spacing, type Tone} from '../theme';
 import {Button, type ButtonAction} from './Button';
 import {CenteredMessage} from './CenteredMessage';
 import type {IconName} from './Icon';
+
+const SLIDE_DISTANCE = 12;
 
 export interface DialogProps {
   isVisible: boolean;
@@ -24,6 +27,7 @@ export interface DialogProps {
 export function Dialog(props: DialogProps) {
   const {isVisible, title, message, icon, tone, actions, onClose, children} = props;
   const isPresented = useModalPresence(isVisible);
+  const {isEntering, slideStyle} = useModalEntrance(isPresented, SLIDE_DISTANCE);
   const insets = useSafeAreaInsets();
   return (
     <Modal
@@ -41,7 +45,7 @@ export function Dialog(props: DialogProps) {
             styles.content,
             {paddingTop: insets.top + spacing.xl, paddingBottom: insets.bottom + spacing.xl},
           ]}>
-          <View style={styles.dialog}>
+          <Animated.View style={[styles.dialog, slideStyle]}>
             <CenteredMessage
               title={title}
               message={message}
@@ -55,8 +59,9 @@ export function Dialog(props: DialogProps) {
                 <Button key={action.label} variant={index === 0 ? 'primary' : 'text'} {...action} />
               ))}
             </View>
-          </View>
+          </Animated.View>
         </ScrollView>
+        {isEntering && <View collapsable={false} style={StyleSheet.absoluteFill} />}
       </KeyboardAvoidingView>
     </Modal>
   );

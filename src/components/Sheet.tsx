@@ -1,9 +1,9 @@
 import {useEffect, useRef, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Animated, Easing, ScrollView, StyleSheet, View} from 'react-native';
+import {ScrollView, StyleSheet, View} from 'react-native';
 import BottomSheet from 'react-native-raw-bottom-sheet';
-import {useReducedMotion} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useModalEntrance} from '../hooks/useModalEntrance';
 import {useModalPresence, waitForModalDismissal} from '../hooks/useModalPresence';
 import {colors, MAX_FONT_SCALE, radii, spacing} from '../theme';
 import {DiscardDialog} from './DiscardDialog';
@@ -11,28 +11,6 @@ import {IconButton} from './IconButton';
 import {Text} from './Text';
 
 const SLIDE_DISTANCE = 160;
-const SLIDE_DURATION_MS = 240;
-
-/** The library can only animate to a fixed height, and a sheet's height follows its content. */
-function useSlideStyle(isPresented: boolean) {
-  const isMotionReduced = useReducedMotion();
-  const [offset] = useState(() => new Animated.Value(SLIDE_DISTANCE));
-  useEffect(() => {
-    if (!isPresented) {
-      return undefined;
-    }
-    offset.setValue(SLIDE_DISTANCE);
-    const animation = Animated.timing(offset, {
-      toValue: 0,
-      duration: isMotionReduced ? 0 : SLIDE_DURATION_MS,
-      easing: Easing.out(Easing.cubic),
-      useNativeDriver: false,
-    });
-    animation.start();
-    return animation.stop;
-  }, [isPresented, isMotionReduced, offset]);
-  return {top: offset};
-}
 
 interface SheetProps {
   isVisible: boolean;
@@ -61,12 +39,24 @@ export function Sheet(props: SheetProps) {
   } = props;
   const {t} = useTranslation();
   const isPresented = useModalPresence(isVisible);
-  const slideStyle = useSlideStyle(isPresented);
+  // The library can only animate to a fixed height, and a sheet's height follows its content.
+  const {isEntering, slideStyle} = useModalEntrance(isPresented, SLIDE_DISTANCE);
   const insets = useSafeAreaInsets();
   const bottomStyle = {paddingBottom: insets.bottom + spacing.xl};
   const contentStyle = [styles.content, footer ? styles.contentAboveFooter : bottomStyle];
-  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
-  const requestClose = hasDraft && isVisible ? () => setIsConfirmingDiscard(true) : onClose;
+  const [discardPhase, setDiscardPhase] = useState<'idle' | 'confirming' | 'discarding'>('idle');
+
+  function requestClose() {
+    if (discardPhase !== 'idle') {
+      return;
+    }
+    if (hasDraft && isVisible) {
+      setDiscardPhase('confirming');
+    } else {
+      onClose();
+    }
+  }
+
   // The library's drag handler keeps the callback of its first render.
   const latestRequestClose = useRef(requestClose);
   useEffect(() => {
@@ -74,8 +64,9 @@ export function Sheet(props: SheetProps) {
   });
 
   async function discardDraft() {
-    setIsConfirmingDiscard(false);
+    setDiscardPhase('discarding');
     await waitForModalDismissal();
+    setDiscardPhase('idle');
     onClose();
   }
 
@@ -83,6 +74,7 @@ export function Sheet(props: SheetProps) {
     <BottomSheet
       draggable
       closeOnPressBack
+      closeOnPressMask={!isEntering}
       closeDuration={0}
       onClose={() => latestRequestClose.current()}
       customModalProps={{
@@ -121,9 +113,12 @@ export function Sheet(props: SheetProps) {
         <View style={[contentStyle, styles.shrinking]}>{children}</View>
       )}
       {footer ? <View style={[styles.footer, bottomStyle]}>{footer}</View> : null}
+      {(isEntering || discardPhase === 'discarding') && (
+        <View collapsable={false} style={StyleSheet.absoluteFill} />
+      )}
       <DiscardDialog
-        isVisible={isConfirmingDiscard}
-        onKeep={() => setIsConfirmingDiscard(false)}
+        isVisible={discardPhase === 'confirming'}
+        onKeep={() => setDiscardPhase('idle')}
         onDiscard={discardDraft}
       />
     </BottomSheet>

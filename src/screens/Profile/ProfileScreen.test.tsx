@@ -79,6 +79,18 @@ describe('closing a sheet with typed text', () => {
     expect(screen.getByDisplayValue('35')).toBeOnTheScreen();
   });
 
+  test('does not ask again for a tap that follows "Discard"', async () => {
+    const closeButton = screen.getByRole('button', {name: 'Close', hidden: true});
+    await pressControl('Discard');
+    await actAndFlush(() => fireEvent.press(closeButton));
+    await waitFor(() => expect(screen.queryByDisplayValue('35')).toBeNull());
+
+    await pressControl(/^Weekly goal/);
+
+    await screen.findByDisplayValue('20');
+    expect(screen.queryByText('Discard your changes?')).toBeNull();
+  });
+
   test('starts from the stored value after "Discard"', async () => {
     await pressControl('Discard');
     await waitFor(() => expect(screen.queryByDisplayValue('35')).toBeNull());
