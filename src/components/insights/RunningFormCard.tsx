@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import type {Metric, RunSummary} from '../../domain/summary/summary';
 import {useUnits} from '../../hooks/useUnits';
-import {colors, radii, spacing} from '../../theme';
+import {colors, radii, spacing, typography} from '../../theme';
 import {
   formatMetric,
   formatMetricValue,
@@ -30,6 +30,9 @@ const FORM_METRICS: Metric[] = [
   'impactG',
 ];
 
+/** The narrowest window in which every label fits on one line, at the default text size. */
+const MIN_SINGLE_LINE_WIDTH = 328;
+
 interface MetricTileProps {
   metric: Metric;
   value: number;
@@ -40,13 +43,17 @@ interface MetricTileProps {
 function MetricTile({metric, value, zone, onSelectMetric}: MetricTileProps) {
   const {t} = useTranslation();
   const units = useUnits();
+  const {width, fontScale} = useWindowDimensions();
+  // Where some labels wrap, all get two lines, so that the figures of a row stay level.
+  const labelLineCount = width / fontScale < MIN_SINGLE_LINE_WIDTH ? 2 : 1;
+  const minLabelHeight = labelLineCount * typography.caption.lineHeight * fontScale;
   const label = getMetricLabel(metric);
   const spokenLabel = [label, formatMetric(metric, value, units), zone?.label]
     .filter(Boolean)
     .join(', ');
   const content = (
     <>
-      <Text variant="caption" color="textSecondary" style={zone && styles.label}>
+      <Text variant="caption" color="textSecondary" style={{minHeight: minLabelHeight}}>
         {label}
       </Text>
       <View style={styles.valueRow}>
@@ -123,8 +130,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.tile,
     backgroundColor: colors.background,
   },
-  // Keeps the figures of a row level when one label wraps.
-  label: {flexGrow: 1},
   valueRow: {flexDirection: 'row', alignItems: 'center'},
   value: {flex: 1},
   zone: {gap: spacing.xs, paddingTop: spacing.xs},

@@ -1,10 +1,10 @@
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import type {Interval} from '../../domain/summary/summary';
 import {METERS_PER_UNIT, type Units} from '../../domain/units';
 import {useUnits} from '../../hooks/useUnits';
-import {colors, radii, spacing} from '../../theme';
+import {colors, MAX_FONT_SCALE, radii, spacing} from '../../theme';
 import {
   formatDistance,
   formatNumber,
@@ -16,6 +16,9 @@ import {formatMetric} from '../../utils/formatMetric';
 import {createPaceBarScale, findFastestIndex} from './paceBars';
 import type {RowRange, RunCardProps} from './runCard';
 import {TableCard, TableCell, TableHeading} from './TableCard';
+
+/** At the default text size. */
+const COLUMN_WIDTHS = {number: 34, pace: 43, cadence: 30, contact: 54};
 
 function isPartialSplit({distanceM}: Interval, units: Units) {
   return distanceM < METERS_PER_UNIT[units] - 1;
@@ -39,6 +42,10 @@ export function SplitsCard({summary, range}: Pick<RunCardProps, 'summary'> & {ra
   const {t} = useTranslation();
   const units = useUnits();
   const unit = getDistanceUnit(units);
+  const textScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const getColumnStyle = (column: keyof typeof COLUMN_WIDTHS) => ({
+    minWidth: COLUMN_WIDTHS[column] * textScale,
+  });
   const splits = summary.splits[units];
   const {getBarFraction, fastestIndex, hasCadence, hasContact} = useMemo(
     () => analyzeSplits(splits, units),
@@ -62,10 +69,10 @@ export function SplitsCard({summary, range}: Pick<RunCardProps, 'summary'> & {ra
         role="group"
         aria-label={spokenParts.filter(Boolean).join(', ')}
         style={styles.row}>
-        <TableCell color={isPartial ? 'textSecondary' : 'text'} style={styles.number}>
+        <TableCell color={isPartial ? 'textSecondary' : 'text'} style={getColumnStyle('number')}>
           {name}
         </TableCell>
-        <TableCell variant="bodyStrong" style={styles.pace}>
+        <TableCell variant="bodyStrong" style={getColumnStyle('pace')}>
           {formatPace(split.paceSPerKm, units)}
         </TableCell>
         <View style={styles.track}>
@@ -78,12 +85,12 @@ export function SplitsCard({summary, range}: Pick<RunCardProps, 'summary'> & {ra
           />
         </View>
         {hasCadence && (
-          <TableCell align="right" style={styles.cadence}>
+          <TableCell align="right" style={getColumnStyle('cadence')}>
             {formatNumber(split.cadenceSpm)}
           </TableCell>
         )}
         {hasContact && (
-          <TableCell align="right" style={styles.contact}>
+          <TableCell align="right" style={getColumnStyle('contact')}>
             {formatNumber(split.contactMs)}
           </TableCell>
         )}
@@ -93,15 +100,16 @@ export function SplitsCard({summary, range}: Pick<RunCardProps, 'summary'> & {ra
 
   const header = (
     <View aria-hidden style={styles.row}>
-      <TableHeading style={styles.number}>{unit}</TableHeading>
-      <TableHeading style={styles.track}>{t('common.figures.pace')}</TableHeading>
+      <TableHeading style={getColumnStyle('number')}>{unit}</TableHeading>
+      <TableHeading style={getColumnStyle('pace')}>{t('common.figures.pace')}</TableHeading>
+      <View style={styles.track} />
       {hasCadence && (
-        <TableHeading align="right" style={styles.cadence}>
+        <TableHeading align="right" style={getColumnStyle('cadence')}>
           {t('common.units.spm')}
         </TableHeading>
       )}
       {hasContact && (
-        <TableHeading align="right" style={styles.contact}>
+        <TableHeading align="right" style={getColumnStyle('contact')}>
           {t('runDetail.contact')}
         </TableHeading>
       )}
@@ -127,11 +135,7 @@ export function SplitsCard({summary, range}: Pick<RunCardProps, 'summary'> & {ra
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center', gap: spacing.xs, minHeight: 30},
-  number: {minWidth: 38},
-  pace: {minWidth: 48},
   track: {flex: 1},
   bar: {height: 12, borderRadius: radii.pill, backgroundColor: colors.accentSoft},
   fastestBar: {backgroundColor: colors.primary},
-  cadence: {minWidth: 36},
-  contact: {minWidth: 56},
 });
