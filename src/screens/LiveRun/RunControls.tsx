@@ -9,15 +9,24 @@ import {StopControl} from './StopControl';
 import {useLiveValue} from './useLiveValue';
 import type {StopFlow} from './useStopFlow';
 
+/** The controls appear under the finger that pressed "Start workout". */
+const MIN_DURATION_S = 0.5;
+
 /** Wraps a press with a haptic, and drops the second tap of a double tap. */
 function useControlPress(action: () => void) {
   const {haptics} = useCore().services;
   const guardTap = useDoubleTapGuard();
-  return () =>
-    guardTap(() => {
-      haptics.playHaptic('impact');
-      action();
-    });
+  const isStarting = useLiveValue(
+    run => run.phase === 'recording' && run.figures.durationS < MIN_DURATION_S,
+  );
+  return () => {
+    if (!isStarting) {
+      guardTap(() => {
+        haptics.playHaptic('impact');
+        action();
+      });
+    }
+  };
 }
 
 export function RunControls({stopFlow}: {stopFlow: StopFlow}) {

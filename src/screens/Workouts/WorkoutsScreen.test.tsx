@@ -22,6 +22,15 @@ test('a workout is deleted after a confirmation', async () => {
   expect(selectVisibleWorkouts(core.getState())).toEqual([]);
 });
 
+test('the second tap of a double tap on Start does not pause the run', async () => {
+  const core = await openOwnWorkout();
+  await pressControl('Start workout');
+
+  await pressControl('Pause');
+
+  expect(core.getState().recording.activeRun.phase).toBe('recording');
+});
+
 test('a workout can be started with one of two pods', async () => {
   const core = await openOwnWorkout();
   await actAndFlush(() => core.simulator.setInRange('right', false));
