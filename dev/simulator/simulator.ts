@@ -46,7 +46,7 @@ export interface SimulatorState {
   runningTimeS: number;
 }
 
-export function createSimulatorState(): SimulatorState {
+function createSimulatorState(): SimulatorState {
   const pod = {distanceErrorPct: 0, isMoving: true, totalDistanceM: 0, uptimeMs: 0};
   return {
     settings: {speedMps: 3.3, contactLeftPct: 50, isNoisy: true, hasGpsSignal: true},

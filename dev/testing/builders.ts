@@ -1,12 +1,12 @@
 import type {GaitValues} from '../../src/domain/gait/gaitFields';
 import {GAIT_FIELDS} from '../../src/domain/gait/gaitFields';
-import type {Pod, PodReading, PodSide} from '../../src/domain/pods/pod';
+import type {PodReading, PodSide} from '../../src/domain/pods/pod';
 import type {Run, RunPod} from '../../src/domain/runs/run';
 import {createSamples, type Samples} from '../../src/domain/samples/samples';
 import type {PaceRange, Workout, WorkoutStep} from '../../src/domain/workouts/workout';
 import {SIMULATED_START_TIME_MS} from '../standIns/simulatedClock';
 
-export const STEADY_GAIT: GaitValues = {
+const STEADY_GAIT: GaitValues = {
   speedMps: 4,
   cadenceSpm: 160,
   strideM: 1.5,
@@ -31,19 +31,6 @@ export function buildReading(overrides: Partial<PodReading> = {}): PodReading {
 
 export function buildRunPod(side: PodSide = 'single'): RunPod {
   return {id: side, side, profile: 'gait', calibrationFactor: 1};
-}
-
-export function buildPod(overrides: Partial<Pod> = {}): Pod {
-  return {
-    ...buildRunPod(overrides.side),
-    name: 'Instep 7C21',
-    serialNumber: null,
-    firmware: '2.4.1',
-    batteryPct: 80,
-    calibratedAt: null,
-    pairedAt: SIMULATED_START_TIME_MS,
-    ...overrides,
-  };
 }
 
 /** A 10-minute single-pod treadmill run at `STEADY_GAIT`. */

@@ -43,7 +43,7 @@ export function useRunFigures(runs: Run[]) {
     status: hasFailed ? 'error' : isLoaded ? 'ready' : 'loading',
     /** Leaves out the runs whose figures are still in the cloud. */
     listFigures: (someRuns: Run[]) => someRuns.flatMap(({id}) => figuresById.get(id) ?? []),
-    retry() {
+    retryLoad() {
       setHasFailed(false);
       setRetryCount(count => count + 1);
     },

@@ -7,7 +7,7 @@ type SummaryState =
   | {status: 'ready'; summary: RunSummary}
   | {status: 'loading' | 'error' | 'notDownloaded'; summary?: undefined};
 
-export type RunSummaryResult = SummaryState & {retry(): void};
+export type RunSummaryResult = SummaryState & {retryLoad(): void};
 
 const LOADING: SummaryState = {status: 'loading'};
 
@@ -57,10 +57,10 @@ export function useRunSummary(run: Run | undefined): RunSummaryResult {
     };
   }, [runId, run?.distanceScale, run?.isDownloaded, isAwaitingNetwork, attemptCount]);
 
-  function retry() {
+  function retryLoad() {
     setResult(null);
     setAttemptCount(count => count + 1);
   }
 
-  return {...(result && result.runId === runId ? result.state : LOADING), retry};
+  return {...(result && result.runId === runId ? result.state : LOADING), retryLoad};
 }

@@ -39,7 +39,7 @@ export function UsualComparison({run, paceBands, metric}: UsualComparisonProps) 
     () => runs.filter(({startedAt}) => startedAt < run.startedAt).slice(0, USUAL_VALUE_RUN_COUNT),
     [runs, run.startedAt],
   );
-  const {status, listFigures, retry} = useRunFigures(earlierRuns);
+  const {status, listFigures, retryLoad} = useRunFigures(earlierRuns);
   const comparison = compareWithUsual(paceBands, listFigures(earlierRuns), metric);
 
   if (!comparison) {
@@ -51,7 +51,7 @@ export function UsualComparison({run, paceBands, metric}: UsualComparisonProps) 
           <Banner
             tone="error"
             message={t('metrics.sheet.usualError')}
-            action={{label: t('common.tryAgain'), onPress: retry}}
+            action={{label: t('common.tryAgain'), onPress: retryLoad}}
           />
         )}
         {status === 'ready' && (

@@ -25,7 +25,7 @@ async function createTrack({scales = {single: 1}, podOptions = {}, hasCounter = 
     }
   }
 
-  async function move(durationMs, speedMps) {
+  async function moveRunner(durationMs, speedMps) {
     const endMs = clock.getElapsedMs() + durationMs;
     while (clock.getElapsedMs() < endMs) {
       const stepMs = Math.min(endMs - clock.getElapsedMs(), 1000 - (clock.getElapsedMs() % 1000));
@@ -37,20 +37,20 @@ async function createTrack({scales = {single: 1}, podOptions = {}, hasCounter = 
     }
   }
 
-  await move(1000, 0);
+  await moveRunner(1000, 0);
   return {
     core,
     ...core.services,
     ...core.calibration,
-    move,
+    moveRunner,
     rebootPod: () => Object.assign(pod, {distanceM: 0, bootedAtMs: clock.getElapsedMs()}),
     getCalibration: () => core.getState().calibration,
     listFactors: () => core.getState().pods.paired.map(pod => pod.calibrationFactor),
     async measureLap() {
       core.calibration.startCalibration();
-      await move(100_000, 4);
+      await moveRunner(100_000, 4);
       core.calibration.stopCalibration();
-      await move(1000, 4);
+      await moveRunner(1000, 4);
     },
   };
 }
@@ -119,12 +119,12 @@ describe('factor', () => {
 
   it('makes a pod that reads 1.9% long measure 5 km within 0.3%', async () => {
     const track = await createTrack({scales: {single: 1.019}});
-    await track.move(370, 4);
+    await track.moveRunner(370, 4);
     await track.measureLap();
     await track.saveCalibration();
 
     track.core.recording.startRun({mode: 'indoor', workout: null, isLocationUsed: false});
-    await track.move(1_250_000, 4);
+    await track.moveRunner(1_250_000, 4);
     await track.core.recording.finishRun();
 
     const runs = selectVisibleRuns(track.core.getState());
@@ -139,12 +139,12 @@ describe('raw distance', () => {
     await fc.assert(
       fc.asyncProperty(...arbitraries, async (startMs, stopMs, speedBeforeMps, speedAfterMps) => {
         const track = await createTrack();
-        await track.move(startMs, speedBeforeMps);
+        await track.moveRunner(startMs, speedBeforeMps);
 
         track.startCalibration();
-        await track.move(5000 + stopMs, 4);
+        await track.moveRunner(5000 + stopMs, 4);
         track.stopCalibration();
-        await track.move(2000, speedAfterMps);
+        await track.moveRunner(2000, speedAfterMps);
 
         expect(track.getCalibration()).toMatchObject({
           phase: 'review',
@@ -158,7 +158,7 @@ describe('raw distance', () => {
   it('is extrapolated to Stop if the pod then falls silent', async () => {
     const track = await createTrack();
     track.startCalibration();
-    await track.move(10_500, 4);
+    await track.moveRunner(10_500, 4);
 
     track.stopCalibration();
     await track.clock.advanceTime(3000);
@@ -171,12 +171,12 @@ describe('raw distance', () => {
     track.startCalibration();
     track.appState.setForeground(false);
     track.clock.setTimersSuspended(true);
-    await track.move(10_000, 4);
+    await track.moveRunner(10_000, 4);
 
     track.bluetooth.setInRange('single', false);
-    await track.move(30_000, 4);
+    await track.moveRunner(30_000, 4);
     track.bluetooth.setInRange('single', true);
-    await track.move(10_000, 4);
+    await track.moveRunner(10_000, 4);
 
     expect(track.getCalibration()).toMatchObject({phase: 'running', rawDistancesM: {single: 200}});
   });
@@ -186,9 +186,9 @@ describe('Stop during a dropout', () => {
   async function stopDuringDropout() {
     const track = await createTrack();
     track.startCalibration();
-    await track.move(10_000, 4);
+    await track.moveRunner(10_000, 4);
     track.bluetooth.setInRange('single', false);
-    await track.move(10_000, 4);
+    await track.moveRunner(10_000, 4);
     track.stopCalibration();
     return track;
   }
@@ -196,7 +196,7 @@ describe('Stop during a dropout', () => {
   it('waits for the pod', async () => {
     const track = await stopDuringDropout();
 
-    await track.move(60_000, 0);
+    await track.moveRunner(60_000, 0);
 
     expect(track.getCalibration().phase).toBe('stopping');
   });
@@ -205,7 +205,7 @@ describe('Stop during a dropout', () => {
     const track = await stopDuringDropout();
 
     track.bluetooth.setInRange('single', true);
-    await track.move(1000, 0);
+    await track.moveRunner(1000, 0);
 
     expect(track.getCalibration()).toMatchObject({phase: 'review', rawDistancesM: {single: 80}});
   });
@@ -214,7 +214,7 @@ describe('Stop during a dropout', () => {
     const track = await stopDuringDropout();
 
     track.bluetooth.setInRange('single', true);
-    await track.move(1000, 4);
+    await track.moveRunner(1000, 4);
 
     expect(track.getCalibration().phase).toBe('interrupted');
   });
@@ -224,10 +224,10 @@ describe('interruption', () => {
   it('follows a restart of the pod, with one vibration', async () => {
     const track = await createTrack();
     track.startCalibration();
-    await track.move(10_000, 4);
+    await track.moveRunner(10_000, 4);
 
     track.rebootPod();
-    await track.move(5000, 4);
+    await track.moveRunner(5000, 4);
 
     expect(track.getCalibration().phase).toBe('interrupted');
     expect(track.haptics.playedHaptics).toEqual(['cue']);
@@ -236,12 +236,12 @@ describe('interruption', () => {
   it('follows a dropout of a pod without a distance counter', async () => {
     const track = await createTrack({podOptions: {profile: 'rsc'}, hasCounter: false});
     track.startCalibration();
-    await track.move(10_000, 4);
+    await track.moveRunner(10_000, 4);
 
     track.bluetooth.setInRange('single', false);
-    await track.move(10_000, 4);
+    await track.moveRunner(10_000, 4);
     track.bluetooth.setInRange('single', true);
-    await track.move(1000, 4);
+    await track.moveRunner(1000, 4);
 
     expect(track.getCalibration().phase).toBe('interrupted');
   });
@@ -261,7 +261,7 @@ describe('guards', () => {
   it('keeps its distance when Start is pressed again', async () => {
     const track = await createTrack();
     track.startCalibration();
-    await track.move(2000, 4);
+    await track.moveRunner(2000, 4);
 
     track.startCalibration();
 

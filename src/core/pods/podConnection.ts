@@ -128,7 +128,7 @@ export function createPodConnection(
         startAttempt();
       } else {
         cancelDelayedRetry();
-        session?.close();
+        session?.closeSession();
         setConnection('disconnected');
       }
     },
@@ -141,7 +141,7 @@ export function createPodConnection(
     /** Android serves a pending attempt slowly, so the foreground replaces it with a timed one. */
     replacePendingAttempt() {
       if (session?.timeoutMs === null && getStatus().connection === 'connecting') {
-        session.close();
+        session.closeSession();
       }
     },
     writeRunnerProfile: () => void session?.writeRunnerProfile(),

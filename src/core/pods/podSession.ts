@@ -40,7 +40,7 @@ export function openPodSession(context: CoreContext, options: PodSessionOptions)
   let isOpen = true;
   let hasReading = false;
 
-  function close() {
+  function closeSession() {
     if (isOpen) {
       isOpen = false;
       void services.bluetooth.disconnect(podId).then(options.onClose);
@@ -94,22 +94,22 @@ export function openPodSession(context: CoreContext, options: PodSessionOptions)
     return details;
   }
 
-  async function connect(): Promise<PodDetails | ConnectFailure> {
+  async function connectPod(): Promise<PodDetails | ConnectFailure> {
     const connection = await services.bluetooth
-      .connect(podId, {timeoutMs, onDisconnect: close})
+      .connect(podId, {timeoutMs, onDisconnect: closeSession})
       .catch(() => null);
     if (!connection || !isOpen) {
-      close();
+      closeSession();
       return 'unreachable';
     }
     const profile = chooseProfile(connection.serviceUuids, connection.mtu);
     if (!profile) {
-      close();
+      closeSession();
       return 'unsupported';
     }
     // Measurements come first, so that a reconnection during a run does not wait for the reads.
     const address = MEASUREMENTS[profile];
-    connection.monitorCharacteristic(address, packet => handlePacket(profile, packet), close);
+    connection.monitorCharacteristic(address, packet => handlePacket(profile, packet), closeSession);
     options.onConnect();
     gaitConnection = profile === 'gait' ? connection : null;
     await writeRunnerProfile();
@@ -117,7 +117,7 @@ export function openPodSession(context: CoreContext, options: PodSessionOptions)
     return isOpen ? details : 'unreachable';
   }
 
-  return {result: connect(), timeoutMs, close, writeRunnerProfile};
+  return {result: connectPod(), timeoutMs, closeSession, writeRunnerProfile};
 }
 
 export type PodSession = ReturnType<typeof openPodSession>;

@@ -57,7 +57,6 @@ export const recordingSlice = createSlice({
     },
   },
   selectors: {
-    selectActiveRun: state => state.activeRun,
     selectHasActiveRun: state => state.activeRun !== null,
     selectGpsStatus: state => state.gpsStatus,
   },
@@ -65,4 +64,4 @@ export const recordingSlice = createSlice({
 
 export const {activeRunUpdated, activeRunEnded, saveFailureChanged, gpsStatusChanged} =
   recordingSlice.actions;
-export const {selectActiveRun, selectHasActiveRun, selectGpsStatus} = recordingSlice.selectors;
+export const {selectHasActiveRun, selectGpsStatus} = recordingSlice.selectors;

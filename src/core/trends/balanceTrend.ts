@@ -5,7 +5,7 @@ import {getMean} from '../../utils/statistics';
 import type {BucketFigures} from './gaitTrend';
 
 const RECENT_RUN_COUNT = 8;
-export const MIN_IMBALANCED_RUN_COUNT = 3;
+const MIN_IMBALANCED_RUN_COUNT = 3;
 const MIN_IMBALANCED_FRACTION = 0.75;
 
 export interface PersistentImbalance {
@@ -16,7 +16,7 @@ export interface PersistentImbalance {
   runCount: number;
 }
 
-export function listLeftPcts(figuresList: RunFigures[], metric: BalanceMetric) {
+function listLeftPcts(figuresList: RunFigures[], metric: BalanceMetric) {
   return figuresList.flatMap(({leftPcts}) => leftPcts[metric] ?? []);
 }
 

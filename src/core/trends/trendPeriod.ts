@@ -4,7 +4,7 @@ import {getMonthIndex} from '../runs/history';
 export const BUCKET_UNITS = ['week', 'month'] as const;
 export type BucketUnit = (typeof BUCKET_UNITS)[number];
 
-export const BUCKET_COUNT = 12;
+const BUCKET_COUNT = 12;
 export const MIN_TREND_RUN_COUNT = 3;
 
 const DAY_MS = 24 * 3600 * 1000;

@@ -15,12 +15,7 @@ const MIN_STANDARD_ERROR_COUNT = 3;
 /** Below this, speed was constant, and a fit would divide rounding errors. */
 const MIN_LOG_SPEED_VARIANCE = 1e-6;
 
-export const FATIGUE_METRICS = [
-  'contactMs',
-  'cadenceSpm',
-  'stiffnessKnM',
-  'contactLeftPct',
-] as const;
+const FATIGUE_METRICS = ['contactMs', 'cadenceSpm', 'stiffnessKnM', 'contactLeftPct'] as const;
 export type FatigueMetric = (typeof FATIGUE_METRICS)[number];
 
 /** The smallest change that is reported, in percent of the early value. */

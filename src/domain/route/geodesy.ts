@@ -1,6 +1,8 @@
 import type {Coordinate} from '../summary/summary';
 
-export const EARTH_RADIUS_M = 6_371_000;
+const EARTH_RADIUS_M = 6_371_000;
+/** Along a meridian. */
+export const METERS_PER_DEGREE = toRadians(EARTH_RADIUS_M);
 
 export function toRadians(degrees: number) {
   return (degrees * Math.PI) / 180;

@@ -1,5 +1,6 @@
 import type {Coordinate} from '../summary/summary';
 import {METERS_PER_UNIT, type Units} from '../units';
+import {METERS_PER_DEGREE, toRadians} from './geodesy';
 
 export interface Point {
   x: number;
@@ -25,7 +26,6 @@ export interface ScaleBar {
   length: number;
 }
 
-const METERS_PER_DEGREE = 111_195;
 const METERS_PER_FOOT = 0.3048;
 /** Keeps the position noise of a runner who has barely moved from filling the viewport. */
 const MIN_EXTENT_M = 100;
@@ -55,7 +55,7 @@ export function createProjection(segments: Coordinate[][], viewport: Viewport): 
   }
   const centerLat = (south + north) / 2;
   const centerLonOffset = (west + east) / 2;
-  const metersPerLonDegree = METERS_PER_DEGREE * Math.cos((centerLat * Math.PI) / 180);
+  const metersPerLonDegree = METERS_PER_DEGREE * Math.cos(toRadians(centerLat));
   const {width, height, padding} = viewport;
   const metersPerPoint = Math.max(
     Math.max(MIN_EXTENT_M, (east - west) * metersPerLonDegree) / Math.max(1, width - 2 * padding),

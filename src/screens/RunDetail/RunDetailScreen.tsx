@@ -78,7 +78,11 @@ export function RunDetailScreen({navigation, route}: RootScreenProps<'RunDetail'
       {summaryResult.status === 'ready' ? (
         <RunCards run={run} summary={summaryResult.summary} />
       ) : (
-        <SummaryPlaceholder run={run} status={summaryResult.status} onRetry={summaryResult.retry} />
+        <SummaryPlaceholder
+          run={run}
+          status={summaryResult.status}
+          onRetry={summaryResult.retryLoad}
+        />
       )}
       <ActionsSheet
         run={run}

@@ -69,7 +69,7 @@ export function SharePreviewScreen({navigation, route}: RootScreenProps<'SharePr
   if (result.status !== 'ready') {
     return (
       <Screen title={t('share.title')} onBack={goBack}>
-        <SummaryPlaceholder run={run} status={result.status} onRetry={result.retry} />
+        <SummaryPlaceholder run={run} status={result.status} onRetry={result.retryLoad} />
       </Screen>
     );
   }

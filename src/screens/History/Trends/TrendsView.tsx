@@ -30,7 +30,7 @@ import {Stepper} from './Stepper';
 /** The cards that need the stored figures of the period's `runs`. */
 function FormTrends({runs, ...periodProps}: PeriodProps & {runs: Run[]}) {
   const {t} = useTranslation();
-  const {status, listFigures, retry} = useRunFigures(runs);
+  const {status, listFigures, retryLoad} = useRunFigures(runs);
   if (status === 'error') {
     return (
       <EmptyState
@@ -38,7 +38,7 @@ function FormTrends({runs, ...periodProps}: PeriodProps & {runs: Run[]}) {
         tone="error"
         title={t('trends.error.title')}
         message={t('trends.error.message')}
-        action={{label: t('common.tryAgain'), onPress: retry}}
+        action={{label: t('common.tryAgain'), onPress: retryLoad}}
       />
     );
   }
