@@ -12,6 +12,8 @@ const nodeProject = {
 
 module.exports = {
   testTimeout: 60_000,
+  // Jest's default leaves one core idle, which is half of a two-core machine.
+  maxWorkers: Math.min(4, require('node:os').availableParallelism()),
   projects: [
     {
       ...nodeProject,

@@ -1,8 +1,7 @@
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {useDoubleTapGuard} from '../hooks/useDoubleTapGuard';
 import {colors, radii, spacing} from '../theme';
-import {isWithinDoubleTap} from '../utils/doubleTap';
 import {Button} from './Button';
 import {Text} from './Text';
 
@@ -18,14 +17,8 @@ interface TaskProgressProps {
 
 export function TaskProgress({label, percent, onCancel}: TaskProgressProps) {
   const {t} = useTranslation();
-  const [shownAtMs] = useState(Date.now);
-
   // Cancel appears where the button that started the task was.
-  function cancelTask() {
-    if (!isWithinDoubleTap(shownAtMs)) {
-      onCancel();
-    }
-  }
+  const guardTap = useDoubleTapGuard({isMountedByTap: true});
 
   return (
     <View style={styles.container}>
@@ -47,7 +40,12 @@ export function TaskProgress({label, percent, onCancel}: TaskProgressProps) {
           <View style={[styles.fill, {width: `${Math.max(MIN_FILLED_PCT, percent)}%`}]} />
         </View>
       </View>
-      <Button variant="secondary" size="small" label={t('common.cancel')} onPress={cancelTask} />
+      <Button
+        variant="secondary"
+        size="small"
+        label={t('common.cancel')}
+        onPress={() => guardTap(onCancel)}
+      />
     </View>
   );
 }

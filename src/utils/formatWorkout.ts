@@ -19,7 +19,7 @@ import {
 const {t} = i18n;
 
 /** As the workout names it: "400 m" with either unit setting. */
-export function formatStepDistance(distanceM: number, units: Units): string {
+function formatStepDistance(distanceM: number, units: Units): string {
   const {value, unit} = getStepDistance(distanceM, units);
   return `${value} ${t(`common.units.${unit}`)}`;
 }

@@ -4,7 +4,7 @@ export function createDistanceStep(distanceM: number): WorkoutStep {
   return {end: {type: 'distance', distanceM}, targetPace: null};
 }
 
-export function createTimeStep(durationS: number): WorkoutStep {
+function createTimeStep(durationS: number): WorkoutStep {
   return {end: {type: 'time', durationS}, targetPace: null};
 }
 

@@ -19,13 +19,6 @@ function listDestinations(media) {
   return media.sentFiles.map(({destination}) => destination);
 }
 
-/** Stops `Date.now()`, so that consecutive presses are a double tap until the time is advanced. */
-function freezeDate() {
-  const startMs = Date.now();
-  const getNowMs = jest.spyOn(Date, 'now').mockReturnValue(startMs);
-  return {advanceDate: durationMs => getNowMs.mockReturnValue(startMs + durationMs)};
-}
-
 function editRun(core, run, changes) {
   return actAndFlush(() =>
     core.dispatch(runEdited({id: run.id, changes, wallTimeMs: run.updatedAt + 1})),
@@ -133,9 +126,8 @@ test('switching the route off replaces the image that showed it', async () => {
 test('Cancel during a slow store sends nothing and leaves no file', async () => {
   const {media, clock} = await renderPreview();
   media.store.delayMs = 5000;
-  const {advanceDate} = freezeDate();
   await pressControl('More');
-  advanceDate(1000);
+  await actAndFlush(() => clock.advanceTime(1000));
 
   await pressControl('Cancel');
   await actAndFlush(() => clock.advanceTime(10_000));
@@ -147,7 +139,6 @@ test('Cancel during a slow store sends nothing and leaves no file', async () => 
 test('the second tap of a double tap does not cancel', async () => {
   const {media, clock} = await renderPreview();
   media.store.delayMs = 5000;
-  freezeDate();
   await pressControl('More');
 
   await pressControl('Cancel');
@@ -158,7 +149,6 @@ test('the second tap of a double tap does not cancel', async () => {
 
 test('a double tap on Save to album saves once', async () => {
   const {media} = await renderPreview();
-  freezeDate();
 
   await pressControl('Save to album');
   await pressControl('Save to album');

@@ -14,9 +14,9 @@ import {
 } from '../../core/share/share.thunks';
 import type {Run} from '../../domain/runs/run';
 import {useCancellableTask} from '../../hooks/useCancellableTask';
+import {useDoubleTapGuard} from '../../hooks/useDoubleTapGuard';
 import {useCore} from '../../hooks/useCore';
 import type {ChatApp} from '../../services/media/media';
-import {isWithinDoubleTap} from '../../utils/doubleTap';
 import type {ImageSegment} from './image/listImageSegments';
 
 /** `chatApp` lets the user pick an app. */
@@ -33,7 +33,7 @@ export function useShareActions(run: Run, segments: ImageSegment[]) {
   const [chatApps, setChatApps] = useState<ChatApp[]>([]);
   const [lastAction, setLastAction] = useState<ShareAction>('chatApp');
   const cache = useRef<{segments: ImageSegment[]; image: ShareImage} | null>(null);
-  const savedAtMs = useRef(0);
+  const guardTap = useDoubleTapGuard();
 
   useEffect(() => () => void dispatch(cleanUpSharedFiles()), [dispatch]);
 
@@ -58,16 +58,11 @@ export function useShareActions(run: Run, segments: ImageSegment[]) {
   }
 
   async function saveToAlbum(control: TaskControl) {
-    // Saving an existing image can end between the two taps of a double tap.
-    if (isWithinDoubleTap(savedAtMs.current)) {
-      return;
-    }
     if (!(await dispatch(requestAlbumAccess()))) {
       setPrompt('permission');
       return;
     }
     await dispatch(sendShareImage(await getImage(control), 'album', control.signal));
-    savedAtMs.current = Date.now();
     showToast(t('share.saved'));
   }
 
@@ -93,12 +88,21 @@ export function useShareActions(run: Run, segments: ImageSegment[]) {
     }
   }
 
-  function startAction(action: ShareAction) {
+  function runAction(action: ShareAction) {
     void startTask(control => {
       setPrompt(null);
       setLastAction(action);
       return action === 'album' ? saveToAlbum(control) : shareImage(action, control);
     });
+  }
+
+  function startAction(action: ShareAction) {
+    if (action === 'album') {
+      // Saving an existing image can end between the two taps of a double tap.
+      guardTap(() => runAction(action));
+    } else {
+      runAction(action);
+    }
   }
 
   return {
