@@ -1,32 +1,39 @@
-import {useEffect, useRef} from 'react';
+import {useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import Animated, {
-  Easing,
-  ReduceMotion,
-  useAnimatedProps,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
-import Svg, {Circle} from 'react-native-svg';
+import {ProgressRing} from '../../components/ProgressRing';
 import {useCore} from '../../hooks/useCore';
-import {colors} from '../../theme';
 import {RoundControl, SIDE_CONTROL_SIZE} from './RoundControl';
 
 const HOLD_DURATION_MS = 1200;
 const RING_STROKE_WIDTH = 5;
 /** The ring lies outside the button, where the finger does not cover it. */
 const RING_SIZE = SIDE_CONTROL_SIZE + 2 * RING_STROKE_WIDTH;
-const RING_RADIUS = (RING_SIZE - RING_STROKE_WIDTH) / 2;
-const RING_LENGTH = 2 * Math.PI * RING_RADIUS;
-/** The ring shows progress, so it also fills when the system asks for reduced motion. */
-const FILL_TIMING = {
-  duration: HOLD_DURATION_MS,
-  easing: Easing.linear,
-  reduceMotion: ReduceMotion.Never,
-};
 
-const AnimatedCircle = Animated.createAnimatedComponent(Circle);
+/** Fills from the moment it is mounted. It shows progress, so reduced motion does not stop it. */
+function HoldRing() {
+  const [fraction, setFraction] = useState(0);
+  useEffect(() => {
+    let startMs: number | undefined;
+    let frameId = requestAnimationFrame(function drawFrame(timeMs) {
+      startMs ??= timeMs;
+      setFraction((timeMs - startMs) / HOLD_DURATION_MS);
+      frameId = requestAnimationFrame(drawFrame);
+    });
+    return () => cancelAnimationFrame(frameId);
+  }, []);
+  return (
+    <View style={styles.ring}>
+      <ProgressRing
+        size={RING_SIZE}
+        strokeWidth={RING_STROKE_WIDTH}
+        fraction={fraction}
+        color="liveStop"
+        trackColor="darkSurface"
+      />
+    </View>
+  );
+}
 
 interface StopControlProps {
   onHold(): void;
@@ -37,11 +44,7 @@ interface StopControlProps {
 export function StopControl({onHold, onTap}: StopControlProps) {
   const {t} = useTranslation();
   const {haptics} = useCore().services;
-  const fraction = useSharedValue(0);
-  const ringProps = useAnimatedProps(
-    () => ({strokeDashoffset: RING_LENGTH * (1 - fraction.get())}),
-    [fraction],
-  );
+  const [isHeld, setIsHeld] = useState(false);
   const holdTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
   const isHoldComplete = useRef(false);
 
@@ -50,10 +53,11 @@ export function StopControl({onHold, onTap}: StopControlProps) {
   // Pressable cancels a long press when the finger moves 10 pt, which a runner's finger does.
   function startHold() {
     haptics.playHaptic('selection');
-    fraction.set(withTiming(1, FILL_TIMING));
+    setIsHeld(true);
     isHoldComplete.current = false;
     holdTimer.current = setTimeout(() => {
       isHoldComplete.current = true;
+      setIsHeld(false);
       haptics.playHaptic('success');
       onHold();
     }, HOLD_DURATION_MS);
@@ -61,7 +65,7 @@ export function StopControl({onHold, onTap}: StopControlProps) {
 
   function endHold() {
     clearTimeout(holdTimer.current);
-    fraction.set(withTiming(0, {duration: 150}));
+    setIsHeld(false);
   }
 
   function handlePress() {
@@ -80,22 +84,7 @@ export function StopControl({onHold, onTap}: StopControlProps) {
       onPressIn={startHold}
       onPressOut={endHold}
       onPress={handlePress}
-      overlay={
-        <View style={styles.ring}>
-          <Svg width={RING_SIZE} height={RING_SIZE}>
-            <AnimatedCircle
-              cx={RING_SIZE / 2}
-              cy={RING_SIZE / 2}
-              r={RING_RADIUS}
-              fill="none"
-              stroke={colors.liveStop}
-              strokeWidth={RING_STROKE_WIDTH}
-              strokeDasharray={[RING_LENGTH, RING_LENGTH]}
-              animatedProps={ringProps}
-            />
-          </Svg>
-        </View>
-      }
+      overlay={isHeld && <HoldRing />}
     />
   );
 }
@@ -105,7 +94,6 @@ const styles = StyleSheet.create({
     position: 'absolute',
     top: -RING_STROKE_WIDTH,
     left: -RING_STROKE_WIDTH,
-    transform: [{rotate: '-90deg'}],
     pointerEvents: 'none',
   },
 });

@@ -14,8 +14,8 @@ import {
 } from '../../core/share/share.thunks';
 import type {Run} from '../../domain/runs/run';
 import {useCancellableTask} from '../../hooks/useCancellableTask';
-import {useDoubleTapGuard} from '../../hooks/useDoubleTapGuard';
 import {useCore} from '../../hooks/useCore';
+import {useDoubleTapGuard} from '../../hooks/useDoubleTapGuard';
 import type {ChatApp} from '../../services/media/media';
 import type {ImageSegment} from './image/listImageSegments';
 
