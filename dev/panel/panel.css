@@ -89,6 +89,7 @@ output {
 
 output {
   color: var(--accent);
+  overflow-wrap: anywhere;
 }
 
 .control,

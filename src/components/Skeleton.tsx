@@ -1,6 +1,6 @@
 import {useEffect} from 'react';
-import ContentLoader, {Rect} from 'react-content-loader/native';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 import Animated, {
   cancelAnimation,
   useAnimatedStyle,
@@ -8,11 +8,9 @@ import Animated, {
   withRepeat,
   withTiming,
 } from 'react-native-reanimated';
-import {colors} from '../theme';
+import {colors, radii} from '../theme';
 
-const LINE_HEIGHT = 14;
-const LINE_SPACING = 26;
-const LINE_WIDTHS = ['45%', '100%', '80%'];
+const LINE_WIDTHS = ['45%', '100%', '80%'] as const;
 
 /** Runs on the UI thread, so it stays smooth while JavaScript is busy loading the content. */
 function usePulseStyle() {
@@ -34,30 +32,22 @@ interface SkeletonProps {
 export function Skeleton({lineCount = 3, blockHeight = 0}: SkeletonProps) {
   const {t} = useTranslation();
   const pulseStyle = usePulseStyle();
-  const linesHeight = lineCount * LINE_SPACING;
   return (
     <Animated.View
-      style={pulseStyle}
+      style={[styles.skeleton, pulseStyle]}
       accessible
       role="progressbar"
       aria-label={t('common.loading')}>
-      <ContentLoader
-        animate={false}
-        width="100%"
-        height={linesHeight + blockHeight}
-        backgroundColor={colors.divider}
-        foregroundColor={colors.divider}>
-        {Array.from({length: lineCount}, (_, index) => (
-          <Rect
-            key={index}
-            y={index * LINE_SPACING + 4}
-            width={LINE_WIDTHS[index % LINE_WIDTHS.length]}
-            height={LINE_HEIGHT}
-            rx={LINE_HEIGHT / 2}
-          />
-        ))}
-        {blockHeight > 0 && <Rect y={linesHeight} width="100%" height={blockHeight} rx={16} />}
-      </ContentLoader>
+      {Array.from({length: lineCount}, (_, index) => (
+        <View key={index} style={[styles.line, {width: LINE_WIDTHS[index % LINE_WIDTHS.length]}]} />
+      ))}
+      {blockHeight > 0 && <View style={[styles.block, {height: blockHeight}]} />}
     </Animated.View>
   );
 }
+
+const styles = StyleSheet.create({
+  skeleton: {gap: 12, paddingVertical: 4},
+  line: {height: 14, borderRadius: radii.pill, backgroundColor: colors.divider},
+  block: {borderRadius: radii.tile, backgroundColor: colors.divider},
+});
