@@ -1,7 +1,7 @@
 import {buildWorkout} from '../../dev/testing/builders';
 import type {Workout} from '../../src/domain/workouts/workout';
 import {KM_ONLY} from '../support/captureScreen';
-import {test} from '../support/fixtures';
+import {expect, test} from '../support/fixtures';
 
 const WORKOUT: Workout = {
   ...buildWorkout({fastestSPerKm: 240, slowestSPerKm: 260}),
@@ -22,6 +22,9 @@ test('a treadmill run', async ({app, page, capture}) => {
   await page.getByRole('button', {name: 'Back to my run'}).click();
   await app.fastForward(614);
   await capture('live');
+  await app.setPodInRange('right', false);
+  await capture('live-reconnecting', KM_ONLY);
+  await app.setPodInRange('right', true);
   await page.getByRole('tab', {name: 'Running form'}).click();
   await page.getByRole('button', {name: 'Lap', exact: true}).click();
   await capture('live-form-page', KM_ONLY);
@@ -86,4 +89,28 @@ test('long figures and a failed save', async ({app, page, capture}) => {
   await capture('live-save-failed', KM_ONLY);
   await page.getByRole('button', {name: 'Discard run'}).click();
   await capture('live-save-failed-discard', KM_ONLY);
+});
+
+test('a run that reaches the duration limit', async ({app, page, capture}) => {
+  await app.startRun('treadmill');
+  await app.fastForward(60);
+  await app.relaunch(48 * 3600 - 120);
+  await page.getByRole('button', {name: 'I kept running'}).click();
+  await app.fastForward(90);
+  await expect(page.getByRole('dialog')).toContainText('48');
+  await capture('live-duration-limit', KM_ONLY);
+});
+
+test.describe('a render error', () => {
+  test.use({allowedConsolePattern: /TypeError/});
+
+  test('during a run', async ({app, capture}) => {
+    await app.startRun('treadmill');
+    await app.page.evaluate(() => {
+      const {dispatch, getState} = window.instep.core;
+      const payload = {...getState().recording.activeRun, figures: null};
+      dispatch({type: 'recording/activeRunUpdated', payload});
+    });
+    await capture('crash', KM_ONLY);
+  });
 });
