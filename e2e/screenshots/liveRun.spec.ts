@@ -108,7 +108,9 @@ test.describe('a render error', () => {
     await app.startRun('treadmill');
     await app.page.evaluate(() => {
       const {dispatch, getState} = window.instep.core;
-      const payload = {...getState().recording.activeRun, figures: null};
+      const run = getState().recording.activeRun;
+      // Only the screen reads `currentLap`.
+      const payload = {...run, figures: {...run?.figures, currentLap: null}};
       dispatch({type: 'recording/activeRunUpdated', payload});
     });
     await capture('crash', KM_ONLY);
