@@ -98,6 +98,7 @@ test('share preview states', async ({app, capture}) => {
 
   await page.evaluate(() => (window.instep.services.media.sharing.installedChatApps = []));
   await pressButton(app, 'Share to chat app');
+  await page.getByRole('button', {name: 'Choose another app'}).click({trial: true});
   await capture('share-no-chat-app', STATE_OPTIONS);
   await pressButton(app, 'Close');
 
