@@ -194,12 +194,12 @@ describe('ending a run', () => {
 
   test('a discarded run leaves nothing in storage', async () => {
     const {getCore, playUntil} = await startScriptedRun([buildPodEvents()]);
+    const {recording, services} = getCore();
+    const keysBeforeRun = [...services.storage.rows.keys()].filter(key => key !== 'checkpoint');
     await playUntil(20);
 
-    await getCore().recording.discardRun();
+    await recording.discardRun();
 
-    expect(
-      [...getCore().services.storage.rows.keys()].filter(key => /^(run|checkpoint)/.test(key)),
-    ).toEqual([]);
+    expect([...services.storage.rows.keys()]).toEqual(keysBeforeRun);
   });
 });
